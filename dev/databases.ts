@@ -1,0 +1,44 @@
+import { addDefaultUser } from '@dental-shifts/server/core/database';
+import pg from 'pg';
+
+/** The development database. Tests and benchmarks create their own on the same server. */
+export const DEV_DATABASE_URL = process.env.DATABASE_URL ?? 'postgres://localhost/dental_shifts_dev';
+
+const DATABASE_NAME_PATTERN = /^([^/]*\/\/[^/?]*)\/?([^?]*)/;
+
+export function getDatabaseName(databaseUrl: string): string {
+  return decodeURIComponent(DATABASE_NAME_PATTERN.exec(databaseUrl)?.[2] ?? '');
+}
+
+export function getDatabaseUrl(databaseName: string): string {
+  return addDefaultUser(DEV_DATABASE_URL.replace(DATABASE_NAME_PATTERN, `$1/${encodeURIComponent(databaseName)}`));
+}
+
+/** Runs one statement in the maintenance database, `postgres`. */
+async function runAdminQuery<ResultRow extends pg.QueryResultRow>(
+  text: string,
+  values: unknown[] = [],
+): Promise<ResultRow[]> {
+  const client = new pg.Client({ connectionString: getDatabaseUrl('postgres'), connectionTimeoutMillis: 10_000 });
+  try {
+    await client.connect();
+    return (await client.query<ResultRow>(text, values)).rows;
+  } finally {
+    await client.end();
+  }
+}
+
+export async function hasDatabase(databaseName: string): Promise<boolean> {
+  const rows = await runAdminQuery('SELECT FROM pg_database WHERE datname = $1', [databaseName]);
+  return rows.length > 0;
+}
+
+export async function createDatabase(databaseName: string, templateName = 'template0'): Promise<void> {
+  await runAdminQuery(
+    `CREATE DATABASE ${pg.escapeIdentifier(databaseName)} TEMPLATE ${pg.escapeIdentifier(templateName)} ENCODING 'UTF8'`,
+  );
+}
+
+export async function dropDatabase(databaseName: string): Promise<void> {
+  await runAdminQuery(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(databaseName)} WITH (FORCE)`);
+}

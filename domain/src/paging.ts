@@ -1,0 +1,15 @@
+import { z } from 'zod';
+
+export const PAGE_SIZE = 20;
+
+/** The input of a paged endpoint. `cursor` is the previous page's `nextCursor`. */
+export const pageInput = z.object({ cursor: z.string().max(200).optional() });
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export function createPageSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Page<Item>> {
+  return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
+}

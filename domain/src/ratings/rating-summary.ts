@@ -1,0 +1,20 @@
+import { z } from 'zod';
+
+/** Null when there are no ratings. */
+export const ratingSummarySchema = z.object({ average: z.number(), count: z.number() }).nullable();
+
+export type RatingSummary = z.infer<typeof ratingSummarySchema>;
+
+export function summarizeRatings({
+  ratingSum,
+  ratingCount,
+}: {
+  ratingSum: number;
+  ratingCount: number;
+}): RatingSummary {
+  return ratingCount === 0 ? null : { average: ratingSum / ratingCount, count: ratingCount };
+}
+
+export function formatRating(rating: RatingSummary): string {
+  return rating ? rating.average.toFixed(1) : 'No ratings yet';
+}

@@ -1,0 +1,13 @@
+-- The id is also the file's key in the file store.
+CREATE TABLE uploads (
+  id uuid PRIMARY KEY,
+  owner_user_id uuid REFERENCES users,
+  file_name text NOT NULL,
+  content_type text NOT NULL,
+  byte_count integer NOT NULL,
+  created_at timestamptz NOT NULL,
+  -- NULL until a document or ticket message references the upload.
+  attached_at timestamptz
+);
+CREATE INDEX ON uploads (owner_user_id);
+CREATE INDEX ON uploads (created_at) WHERE attached_at IS NULL;

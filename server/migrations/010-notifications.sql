@@ -1,0 +1,24 @@
+CREATE TABLE notifications (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  -- Shared by all recipients of one event, so that one NOTIFY and one job deliver to all of them.
+  batch_key text NOT NULL,
+  user_id uuid NOT NULL REFERENCES users,
+  type text NOT NULL,
+  title text NOT NULL,
+  body text NOT NULL,
+  -- How many dates of a series the item covers.
+  shift_count integer NOT NULL DEFAULT 1,
+  -- The link columns have no foreign keys: checking them would dominate a 5,000-row fan-out.
+  shift_id uuid,
+  branch_id uuid,
+  conversation_id uuid,
+  ticket_id uuid,
+  -- The user whom the text names. Deleting that account deletes the item.
+  named_user_id uuid,
+  created_at timestamptz NOT NULL,
+  read_at timestamptz,
+  emailed_at timestamptz,
+  UNIQUE (batch_key, user_id)
+);
+CREATE INDEX ON notifications (user_id, created_at, id);
+CREATE INDEX ON notifications (named_user_id) WHERE named_user_id IS NOT NULL;

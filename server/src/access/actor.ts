@@ -1,0 +1,49 @@
+import type { UserKind } from '@dental-shifts/domain/auth/api';
+import type { Access } from '@dental-shifts/domain/endpoint';
+import { ApiError } from '@dental-shifts/domain/errors';
+
+/** The signed-in user behind a request or socket. A provider's id is their user id. */
+export interface Actor {
+  userId: string;
+  sessionId: string;
+  kind: UserKind;
+  officeId: string | null;
+  isSuspended: boolean;
+}
+
+export interface OfficeActor extends Actor {
+  officeId: string;
+}
+
+/** Whose view of a shift a query returns. */
+export type Viewer = Pick<Actor, 'userId' | 'officeId'>;
+
+export interface ActorByAccess {
+  public: Actor | null;
+  account: Actor;
+  user: Actor;
+  provider: Actor;
+  office: OfficeActor;
+  owner: OfficeActor;
+  anyOwner: Actor;
+  party: Actor;
+  staff: Actor;
+}
+
+const ACCESS_RULES: Record<Exclude<Access, 'public' | 'account'>, (actor: Actor) => boolean> = {
+  user: () => true,
+  provider: ({ kind }) => kind === 'provider',
+  office: ({ officeId }) => officeId !== null,
+  owner: ({ kind, officeId }) => kind === 'officeOwner' && officeId !== null,
+  anyOwner: ({ kind }) => kind === 'officeOwner',
+  party: ({ kind, officeId }) => kind === 'provider' || officeId !== null,
+  staff: ({ kind }) => kind === 'staff',
+};
+
+export function authorizeActor(actor: Actor | null, access: Access): void {
+  if (access === 'public') return;
+  if (!actor) throw new ApiError('unauthenticated', 'Sign in to continue.');
+  if (access === 'account') return;
+  if (actor.isSuspended) throw new ApiError('forbidden', 'Your account is suspended. Contact Support for help.');
+  if (!ACCESS_RULES[access](actor)) throw new ApiError('forbidden', "Your account can't do that.");
+}

@@ -1,0 +1,85 @@
+import { userInfo } from 'node:os';
+import type { FastifyBaseLogger } from 'fastify';
+import {
+  CamelCasePlugin,
+  Kysely,
+  PostgresDialect,
+  type PostgresPool,
+  type PostgresPoolClient,
+  type RawBuilder,
+  type Selectable,
+} from 'kysely';
+import pg from 'pg';
+import type { Config } from '../config';
+import { rethrowDriverError } from './database-errors';
+import type { DB } from './database-types';
+import { hashText } from './secrets';
+
+export type Database = Kysely<DB>;
+export type Row<Table extends keyof DB> = Selectable<DB[Table]>;
+
+export interface DatabaseConnections {
+  pool: pg.Pool;
+  db: Database;
+  /** Prepares each statement once per connection. For hot reads whose SQL text has few variants. */
+  preparedDb: Database;
+}
+
+// By default pg turns a date into midnight in the server's time zone, and gives a time with seconds.
+const DATE_ARRAY_TYPE_ID: number = 1182;
+const TEXT_ARRAY_TYPE_ID: number = 1009;
+pg.types.setTypeParser(pg.types.builtins.DATE, (date) => date);
+pg.types.setTypeParser(DATE_ARRAY_TYPE_ID, pg.types.getTypeParser(TEXT_ARRAY_TYPE_ID) as (text: string) => string[]);
+pg.types.setTypeParser(pg.types.builtins.TIME, (time) => time.slice(0, 5));
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+
+/** pg takes its default user from `USER`, which most containers leave unset. */
+export function addDefaultUser(databaseUrl: string): string {
+  const hasUser = /^[^/]*\/\/[^/]+@|[?&]user=/.test(databaseUrl);
+  return hasUser ? databaseUrl : `${databaseUrl}${databaseUrl.includes('?') ? '&' : '?'}user=${userInfo().username}`;
+}
+
+export function createPool(databaseUrl: string, options: pg.PoolConfig, onError: (error: Error) => void): pg.Pool {
+  const pool = new pg.Pool({ connectionString: addDefaultUser(databaseUrl), ...options });
+  // A dropped connection emits 'error' on its client and, if idle, on the pool. Unhandled, either ends the process.
+  pool.on('error', onError);
+  pool.on('connect', (client) => client.on('error', onError));
+  return pool;
+}
+
+function createKysely(pool: pg.Pool, { isPrepared }: { isPrepared: boolean }): Database {
+  const dialectPool: PostgresPool = {
+    end: () => pool.end(),
+    async connect() {
+      const client = await pool.connect().catch(rethrowDriverError);
+      const query = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
+        client.query({ text, values, name: isPrepared ? hashText(text) : undefined }).catch(rethrowDriverError);
+      return { query: query as unknown as PostgresPoolClient['query'], release: () => client.release() };
+    },
+  };
+  return new Kysely<DB>({
+    dialect: new PostgresDialect({ pool: dialectPool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+}
+
+export async function evaluateCondition(db: Database, condition: RawBuilder<boolean>): Promise<boolean> {
+  const { result } = await db.selectNoFrom(condition.as('result')).executeTakeFirstOrThrow();
+  return result;
+}
+
+export function connectDatabase(config: Config, log: FastifyBaseLogger): DatabaseConnections {
+  const timeoutMs = config.DATABASE_TIMEOUT_MS;
+  const pool = createPool(
+    config.DATABASE_URL,
+    {
+      max: config.DATABASE_POOL_SIZE,
+      connectionTimeoutMillis: timeoutMs,
+      statement_timeout: timeoutMs,
+      idle_in_transaction_session_timeout: timeoutMs,
+      keepAlive: true,
+    },
+    (error) => log.warn({ err: error }, 'database connection lost'),
+  );
+  return { pool, db: createKysely(pool, { isPrepared: false }), preparedDb: createKysely(pool, { isPrepared: true }) };
+}

@@ -1,0 +1,10 @@
+import type { Feature } from '../../core/feature';
+import { markStaleApplications } from './close-applications';
+import { declineApplicant } from './decline-applicant';
+import { listApplicants, listSeriesApplicants } from './list-applicants';
+import { withdrawApplication } from './withdraw-application';
+
+export const applicationsFeature: Feature = {
+  routes: [withdrawApplication, declineApplicant, listApplicants, listSeriesApplicants],
+  sweeps: [markStaleApplications],
+};

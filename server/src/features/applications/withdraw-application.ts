@@ -1,0 +1,48 @@
+import { applicationsApi } from '@dental-shifts/domain/applications/api';
+import { ApiError } from '@dental-shifts/domain/errors';
+import { lockProvider } from '../../access/providers';
+import { loadShift, lockShift } from '../../access/shifts';
+import type { Transaction } from '../../core/context';
+import type { Row } from '../../core/database';
+import { publishEvent } from '../../core/events';
+import { defineRoute } from '../../core/route';
+import { describeShift } from '../../views/describe-shift';
+import { notifyOffice } from '../notifications/notify';
+import { buildEndApplications } from './end-applications';
+
+export async function notifyOfWithdrawal(
+  tx: Transaction,
+  shift: Row<'shifts'>,
+  provider: Row<'providers'>,
+): Promise<void> {
+  await notifyOffice(tx, shift.officeId, {
+    type: 'applicationWithdrawn',
+    title: `${provider.fullName} is no longer available`,
+    body: describeShift(shift),
+    shift,
+    namedUserId: provider.id,
+  });
+}
+
+export const withdrawApplication = defineRoute(
+  applicationsApi.withdrawApplication,
+  ({ actor, transact }, { shiftId }) =>
+    transact(async (tx) => {
+      const provider = await lockProvider(tx, actor.userId);
+      const shift = await lockShift(tx, shiftId);
+      await buildEndApplications(tx, 'providerWithdrew')
+        .where('shiftId', '=', shiftId)
+        .where('providerId', '=', provider.id)
+        .executeTakeFirstOrThrow(() => new ApiError('conflict', 'You have no application waiting for this shift.'));
+      if (shift.status === 'open') await notifyOfWithdrawal(tx, shift, provider);
+    }),
+);
+
+/** For an account that is deleted or suspended. The caller has run `lockApplications` for the provider. */
+export async function withdrawAllApplications(tx: Transaction, providerId: string): Promise<void> {
+  const withdrawn = await buildEndApplications(tx, 'providerWithdrew').where('providerId', '=', providerId).execute();
+  for (const { shiftId } of withdrawn) {
+    const { officeId } = await loadShift(tx.db, shiftId);
+    await publishEvent(tx, { type: 'dataChanged', userId: null, officeId });
+  }
+}

@@ -1,0 +1,29 @@
+import { pickAddress } from '@dental-shifts/domain/address';
+import { officesApi } from '@dental-shifts/domain/offices/api';
+import { defineRoute } from '../../core/route';
+import { getClockTimeInZone, getDateInZone } from '../../geo/time-zones';
+
+export const getOffice = defineRoute(officesApi.getOffice, async ({ db, actor, now }) => {
+  const office = await db
+    .selectFrom('offices')
+    .select(['id', 'name'])
+    .where('id', '=', actor.officeId)
+    .executeTakeFirstOrThrow();
+  const branches = await db
+    .selectFrom('branches')
+    .selectAll()
+    .where('officeId', '=', office.id)
+    .where('deletedAt', 'is', null)
+    .orderBy('createdAt')
+    .orderBy('name')
+    .execute();
+  return {
+    ...office,
+    branches: branches.map((branch) => ({
+      ...branch,
+      address: pickAddress(branch),
+      today: getDateInZone(now, branch.timeZone),
+      currentTime: getClockTimeInZone(now, branch.timeZone),
+    })),
+  };
+});

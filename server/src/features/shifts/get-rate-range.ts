@@ -1,0 +1,34 @@
+import { DAY_MS, addMilliseconds } from '@dental-shifts/domain/duration';
+import { createNotFoundError } from '@dental-shifts/domain/errors';
+import { shiftsApi } from '@dental-shifts/domain/shifts/api';
+import { sql } from 'kysely';
+import { defineRoute } from '../../core/route';
+import { isWithinMiles } from '../../geo/grid';
+
+const RADIUS_MILES = 25;
+const PERIOD_MS = 90 * DAY_MS;
+/** Below these counts, the range would expose what single offices pay. */
+const MIN_SHIFT_COUNT = 10;
+const MIN_OFFICE_COUNT = 5;
+
+/** Reads `shifts`, which holds only posted rates, so a negotiated rate cannot enter the range. */
+export const getRateRange = defineRoute(shiftsApi.getRateRange, async ({ db, now }, { branchId, role }) => {
+  const branch = await db
+    .selectFrom('branches')
+    .select(['latitude', 'longitude'])
+    .where('id', '=', branchId)
+    .executeTakeFirstOrThrow(() => createNotFoundError('branch'));
+  const range = await db
+    .selectFrom('shifts')
+    .select([
+      sql<number>`percentile_disc(0.25) WITHIN GROUP (ORDER BY rate_cents)`.as('lowCents'),
+      sql<number>`percentile_disc(0.75) WITHIN GROUP (ORDER BY rate_cents)`.as('highCents'),
+    ])
+    .where('role', '=', role)
+    .where('status', '<>', 'deleted')
+    .where('postedAt', '>=', addMilliseconds(now, -PERIOD_MS))
+    .where(isWithinMiles('shifts.', branch, RADIUS_MILES))
+    .having(sql<boolean>`count(*) >= ${MIN_SHIFT_COUNT} AND count(DISTINCT office_id) >= ${MIN_OFFICE_COUNT}`)
+    .executeTakeFirst();
+  return { range: range ?? null };
+});

@@ -1,0 +1,5 @@
+import type { Feature } from '../../core/feature';
+import { downloadFile } from './download-file';
+import { uploadFile } from './upload-file';
+
+export const uploadsFeature: Feature = { routes: [uploadFile, downloadFile] };

@@ -1,0 +1,56 @@
+import { ApiError } from '@dental-shifts/domain/errors';
+import { fileTypeFromBuffer } from 'file-type';
+import decodeHeic from 'heic-decode';
+import sharp, { type Sharp } from 'sharp';
+
+const MAX_INPUT_MEGAPIXELS = 50;
+const MAX_OUTPUT_EDGE_PIXELS = 3000;
+const IMAGE_TYPES = ['image/jpeg', 'image/png', 'image/webp', 'image/gif', 'image/avif', 'image/heic', 'image/heif'];
+
+export interface SanitizedFile {
+  fileName: string;
+  contentType: string;
+  content: Buffer;
+}
+
+/** sharp reads a HEIC file's header but has no decoder for its pixels. */
+async function openImage(content: Buffer, fileName: string): Promise<Sharp> {
+  const { width, height, compression } = await sharp(content, { limitInputPixels: false }).metadata();
+  if (width * height > MAX_INPUT_MEGAPIXELS * 1_000_000) {
+    throw new ApiError('tooLarge', `“${fileName}” has more than ${MAX_INPUT_MEGAPIXELS} megapixels.`);
+  }
+  if (compression !== 'hevc') return sharp(content).autoOrient();
+
+  const image = await decodeHeic({ buffer: content });
+  return sharp(image.data, { raw: { width: image.width, height: image.height, channels: 4 } });
+}
+
+/** Re-encoding turns the image upright and drops all of its metadata, location included. */
+async function reencodeImage(content: Buffer, fileName: string): Promise<SanitizedFile> {
+  try {
+    const image = await openImage(content, fileName);
+    const jpeg = await image
+      .resize(MAX_OUTPUT_EDGE_PIXELS, MAX_OUTPUT_EDGE_PIXELS, { fit: 'inside', withoutEnlargement: true })
+      .flatten({ background: 'white' })
+      .jpeg({ quality: 88 })
+      .toBuffer();
+    return { fileName: `${fileName.replace(/\.\w{1,5}$/, '')}.jpg`, contentType: 'image/jpeg', content: jpeg };
+  } catch (error) {
+    throw error instanceof ApiError ? error : createDamagedFileError(fileName);
+  }
+}
+
+function createDamagedFileError(fileName: string): ApiError {
+  return new ApiError('invalidInput', `“${fileName}” is damaged and can't be opened.`);
+}
+
+/** Accepts an image or a PDF, judged by its content and never by its name. */
+export async function sanitizeFile(content: Buffer, fileName: string): Promise<SanitizedFile> {
+  if (content.length === 0) throw new ApiError('invalidInput', `“${fileName}” is empty.`);
+
+  const contentType = (await fileTypeFromBuffer(content))?.mime ?? '';
+  if (IMAGE_TYPES.includes(contentType)) return reencodeImage(content, fileName);
+  if (contentType !== 'application/pdf') throw new ApiError('invalidInput', `“${fileName}” isn't a photo or a PDF.`);
+  if (!content.includes('%%EOF')) throw createDamagedFileError(fileName);
+  return { fileName: fileName.replace(/(\.pdf)?$/i, '.pdf'), contentType, content };
+}

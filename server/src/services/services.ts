@@ -1,0 +1,26 @@
+import type { Config } from '../config';
+import type { Clock } from './clock';
+import { createDiskFileStore, type FileStore } from './file-store';
+import { createCensusGeocoder, type Geocoder } from './geocoder';
+import { createSmtpMailer, type Mailer } from './mailer';
+import { createTwilioSms, type Sms } from './sms';
+
+/** Everything outside the process, apart from PostgreSQL. An optional service is null when it is not set up. */
+export interface Services {
+  clock: Clock;
+  mailer: Mailer;
+  geocoder: Geocoder;
+  fileStore: FileStore;
+  sms: Sms | null;
+}
+
+/** Builds the real adapters, pointed at the addresses in `config`. */
+export function createServices(config: Config, clock: Clock): Services {
+  return {
+    clock,
+    mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+    geocoder: createCensusGeocoder(config.GEOCODER_URL),
+    fileStore: createDiskFileStore(config.UPLOAD_DIR),
+    sms: createTwilioSms(config),
+  };
+}
