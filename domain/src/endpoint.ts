@@ -1,9 +1,11 @@
 import { z } from 'zod';
 
-/** Who may call an endpoint. Only `public` and `account` admit a suspended user. */
+/** Who may call an endpoint. Only the first three admit a suspended user. */
 export type Access =
   | 'public'
-  /** Any signed-in user, suspended or not. */
+  /** Any signed-in user, or a device with a guest token. */
+  | 'accountOrGuest'
+  /** Any signed-in user. */
   | 'account'
   /** Any signed-in user who is not suspended. */
   | 'user'

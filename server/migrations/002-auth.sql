@@ -4,7 +4,7 @@ CREATE TYPE user_kind AS ENUM ('provider', 'officeOwner', 'delegate', 'staff');
 CREATE TABLE users (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   kind user_kind NOT NULL,
-  email text UNIQUE,
+  email text,
   password_hash text,
   phone text,
   office_id uuid,
@@ -13,6 +13,8 @@ CREATE TABLE users (
   deleted_at timestamptz,
   CHECK ((email IS NULL) = (deleted_at IS NOT NULL))
 );
+-- Partial, so that PostgreSQL does not treat email as a key: clearing it then blocks no foreign-key check.
+CREATE UNIQUE INDEX ON users (email) WHERE email IS NOT NULL;
 CREATE INDEX ON users (office_id) WHERE office_id IS NOT NULL;
 CREATE INDEX ON users (id) WHERE suspended_at IS NOT NULL;
 

@@ -37,7 +37,8 @@ CREATE TABLE provider_profiles (
   commute_miles integer NOT NULL DEFAULT 25,
   -- 0 is Sunday.
   work_weekdays integer[] NOT NULL DEFAULT '{0,1,2,3,4,5,6}',
-  days_off date[] NOT NULL DEFAULT '{}',
+  -- Dates as YYYY-MM-DD. The pg driver would parse a date[] into instants.
+  days_off text[] NOT NULL DEFAULT '{}',
   min_rate_cents integer,
   alerts_on_every_match boolean NOT NULL DEFAULT false,
   software text[] NOT NULL DEFAULT '{}',
@@ -55,6 +56,8 @@ CREATE TABLE licenses (
   provider_id uuid NOT NULL REFERENCES providers,
   role provider_role NOT NULL,
   full_name text NOT NULL,
+  -- True when verifying this row also gives the provider its name and role.
+  changes_identity boolean NOT NULL,
   state text NOT NULL,
   -- NULL for an assistant whose state issues no license.
   license_number text,

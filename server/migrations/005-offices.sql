@@ -35,3 +35,16 @@ CREATE TABLE branches (
   deleted_at timestamptz
 );
 CREATE INDEX ON branches (office_id);
+
+CREATE TYPE invite_status AS ENUM ('sent', 'accepted', 'revoked');
+
+CREATE TABLE invites (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  office_id uuid NOT NULL REFERENCES offices,
+  email text NOT NULL,
+  token_hash text NOT NULL UNIQUE,
+  status invite_status NOT NULL DEFAULT 'sent',
+  expires_at timestamptz NOT NULL,
+  UNIQUE (office_id, email)
+);
+CREATE INDEX ON invites (email);

@@ -7,6 +7,8 @@ CREATE TABLE pings (
   provider_id uuid NOT NULL REFERENCES providers,
   sent_by uuid NOT NULL REFERENCES users,
   status ping_status NOT NULL DEFAULT 'sent',
+  -- True when the provider answered "Not interested".
+  is_declined boolean NOT NULL DEFAULT false,
   sent_at timestamptz NOT NULL,
   UNIQUE (shift_id, provider_id)
 );

@@ -18,7 +18,24 @@ CREATE TABLE notifications (
   created_at timestamptz NOT NULL,
   read_at timestamptz,
   emailed_at timestamptz,
+  pushed_at timestamptz,
   UNIQUE (batch_key, user_id)
 );
 CREATE INDEX ON notifications (user_id, created_at, id);
 CREATE INDEX ON notifications (named_user_id) WHERE named_user_id IS NOT NULL;
+
+CREATE TABLE push_tokens (
+  token text PRIMARY KEY,
+  user_id uuid NOT NULL REFERENCES users,
+  session_id uuid NOT NULL REFERENCES sessions ON DELETE CASCADE
+);
+CREATE INDEX ON push_tokens (user_id);
+CREATE INDEX ON push_tokens (session_id);
+
+-- Pushes that Expo has queued and whose receipts are still to be read.
+CREATE TABLE push_tickets (
+  ticket_id text PRIMARY KEY,
+  token text NOT NULL,
+  sent_at timestamptz NOT NULL
+);
+CREATE INDEX ON push_tickets (sent_at);

@@ -1,7 +1,9 @@
+import { IANAZone } from 'luxon';
 import { z } from 'zod';
 
 const httpUrl = z.url({ protocol: /^https?$/, error: 'must be an http or https URL' });
 const origin = httpUrl.transform((url) => new URL(url).origin);
+const clockTime = z.iso.time({ precision: -1, error: 'must be like 09:00' });
 const positiveInteger = z.coerce.number().int().positive();
 
 /** Every setting, under its environment variable's name. docs/operations.md explains each. */
@@ -26,10 +28,28 @@ const configSchema = z.object({
   JOB_POLL_INTERVAL_MS: positiveInteger.default(1000),
 
   SUPPORT_EMAIL: z.email().optional(),
+  SUPPORT_TIME_ZONE: z
+    .string()
+    .refine((zone) => IANAZone.isValidZone(zone), 'must be an IANA time zone')
+    .default('America/Chicago'),
+  SUPPORT_WEEKDAYS: z
+    .string()
+    .regex(/^[0-6](,[0-6])*$/, 'must be like 1,2,3, with 0 for Sunday')
+    .transform((list) => list.split(',').map(Number))
+    .default([1, 2, 3, 4, 5]),
+  SUPPORT_OPENS_AT: clockTime.default('09:00'),
+  SUPPORT_CLOSES_AT: clockTime.default('17:00'),
   TERMS_URL: httpUrl.optional(),
   PRIVACY_URL: httpUrl.optional(),
 
   GEOCODER_URL: origin.default('https://geocoding.geo.census.gov'),
+  EXPO_PUSH_URL: origin.default('https://exp.host'),
+  EXPO_ACCESS_TOKEN: z.string().optional(),
+  GOOGLE_CLIENT_ID: z.string().optional(),
+  GOOGLE_CLIENT_SECRET: z.string().optional(),
+  GOOGLE_ACCOUNTS_URL: origin.default('https://accounts.google.com'),
+  GOOGLE_OAUTH_URL: origin.default('https://oauth2.googleapis.com'),
+  GOOGLE_API_URL: origin.default('https://www.googleapis.com'),
   TWILIO_URL: origin.default('https://api.twilio.com'),
   TWILIO_ACCOUNT_SID: z.string().optional(),
   TWILIO_AUTH_TOKEN: z.string().optional(),

@@ -7,6 +7,7 @@ import { migrateDatabase } from './core/migrate';
 import { registerRoutes } from './core/register-routes';
 import { serveWebApp } from './core/web-app';
 import { features } from './features';
+import { serveSockets } from './realtime/serve-sockets';
 import type { Services } from './services/services';
 
 export interface RunningServer {
@@ -23,6 +24,7 @@ export async function startServer(config: Config, services: Services): Promise<R
 
   const http = await createHttpServer(config);
   const context: ServerContext = { config, services, log: http.log, ...connectDatabase(config, http.log) };
+  await serveSockets(http, context);
   const jobRunner = await startJobRunner(context, features);
   registerRoutes(
     http,

@@ -1,11 +1,14 @@
+import { z } from 'zod';
 import { formatDate } from '../local-date';
 import { ROLE_LABELS, type Role } from '../roles';
 import { getStateName } from '../us-states';
 
-export interface LicenseFacts {
+export const licenseStatusSchema = z.enum(['pending', 'verified', 'rejected', 'expired', 'revoked', 'superseded']);
+
+interface LicenseFacts {
   role: Role;
   state: string;
-  status: 'pending' | 'verified' | 'rejected' | 'expired' | 'revoked' | 'superseded';
+  status: z.infer<typeof licenseStatusSchema>;
   expiresOn: string | null;
 }
 
@@ -20,11 +23,13 @@ export interface ShiftRequirements {
   localDate: string;
 }
 
-export interface Ineligibility {
-  reason: 'wrongRole' | 'licenseInReview' | 'licenseExpired' | 'licenseRejected' | 'licenseMissing';
+export const ineligibilitySchema = z.object({
+  reason: z.enum(['wrongRole', 'licenseInReview', 'licenseExpired', 'licenseRejected', 'licenseMissing']),
   /** Addressed to the provider. */
-  message: string;
-}
+  message: z.string(),
+});
+
+export type Ineligibility = z.infer<typeof ineligibilitySchema>;
 
 function isValidOn(license: LicenseFacts, date: string): boolean {
   return license.status === 'verified' && (license.expiresOn === null || license.expiresOn >= date);

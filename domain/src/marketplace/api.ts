@@ -3,6 +3,7 @@ import { applicationEndReasonSchema, applicationStatusSchema } from '../applicat
 import { MAX_COMMUTE_MILES, MIN_COMMUTE_MILES } from '../distance';
 import { defineEndpoint } from '../endpoint';
 import { idSchema, queryNumberSchema } from '../fields';
+import { ineligibilitySchema } from '../licenses/eligibility';
 import { localDateSchema } from '../local-date';
 import { createPageSchema, pageInput } from '../paging';
 import { ratingSummarySchema } from '../ratings/rating-summary';
@@ -48,12 +49,7 @@ const providerShiftDetailSchema = providerShiftSchema.extend({
     completedShiftCount: z.number(),
     lateCancellationCount: z.number(),
   }),
-  ineligibility: z
-    .object({
-      reason: z.enum(['wrongRole', 'licenseInReview', 'licenseExpired', 'licenseRejected', 'licenseMissing']),
-      message: z.string(),
-    })
-    .nullable(),
+  ineligibility: ineligibilitySchema.nullable(),
   canBookInstantly: z.boolean(),
   hasUnansweredPing: z.boolean(),
   conversationId: z.string().nullable(),

@@ -1,8 +1,9 @@
-const MASK = '••••••••••';
-const PHONE_NUMBER = /(?:\+?1[\s.-]?)?\(?\d{3}\)?[\s.-]?\d{3}[\s.-]?\d{4}/g;
-const EMAIL_ADDRESS = /[\w.'+-]{1,64}@[\w-]{1,63}(?:\.[\w-]{1,63}){1,8}/g;
+import { replaceEmailAddresses } from './email-shapes';
+import { replacePhoneNumbers } from './phone-shapes';
 
-/** Replaces phone numbers and email addresses in `text`. */
+const MASK = '••••••••••';
+
+/** Replaces whatever is shaped like a phone number or an email address, in time linear in the length of `text`. */
 export function maskContacts(text: string): string {
-  return text.replace(EMAIL_ADDRESS, MASK).replace(PHONE_NUMBER, MASK);
+  return replacePhoneNumbers(replaceEmailAddresses(text, MASK), MASK);
 }

@@ -1,6 +1,7 @@
 import type { UserKind } from '@dental-shifts/domain/auth/api';
 import type { Access } from '@dental-shifts/domain/endpoint';
 import { ApiError } from '@dental-shifts/domain/errors';
+import { guestTokenSchema } from '@dental-shifts/domain/support/api';
 
 /** The signed-in user behind a request or socket. A provider's id is their user id. */
 export interface Actor {
@@ -20,6 +21,7 @@ export type Viewer = Pick<Actor, 'userId' | 'officeId'>;
 
 export interface ActorByAccess {
   public: Actor | null;
+  accountOrGuest: Actor | null;
   account: Actor;
   user: Actor;
   provider: Actor;
@@ -30,7 +32,7 @@ export interface ActorByAccess {
   staff: Actor;
 }
 
-const ACCESS_RULES: Record<Exclude<Access, 'public' | 'account'>, (actor: Actor) => boolean> = {
+const ACCESS_RULES: Record<Exclude<Access, 'public' | 'accountOrGuest' | 'account'>, (actor: Actor) => boolean> = {
   user: () => true,
   provider: ({ kind }) => kind === 'provider',
   office: ({ officeId }) => officeId !== null,
@@ -40,10 +42,11 @@ const ACCESS_RULES: Record<Exclude<Access, 'public' | 'account'>, (actor: Actor)
   staff: ({ kind }) => kind === 'staff',
 };
 
-export function authorizeActor(actor: Actor | null, access: Access): void {
+export function authorizeRequest(access: Access, actor: Actor | null, bearerToken: string | null): void {
   if (access === 'public') return;
+  if (access === 'accountOrGuest' && guestTokenSchema.safeParse(bearerToken).success) return;
   if (!actor) throw new ApiError('unauthenticated', 'Sign in to continue.');
-  if (access === 'account') return;
+  if (access === 'account' || access === 'accountOrGuest') return;
   if (actor.isSuspended) throw new ApiError('forbidden', 'Your account is suspended. Contact Support for help.');
   if (!ACCESS_RULES[access](actor)) throw new ApiError('forbidden', "Your account can't do that.");
 }

@@ -11,3 +11,15 @@ export function loadOwnBranch(db: Database, actor: OfficeActor, branchId: string
     .where('deletedAt', 'is', null)
     .executeTakeFirstOrThrow(() => createNotFoundError('branch'));
 }
+
+/** Oldest first, without the deleted ones. */
+export function listBranches(db: Database, officeId: string): Promise<Row<'branches'>[]> {
+  return db
+    .selectFrom('branches')
+    .selectAll()
+    .where('officeId', '=', officeId)
+    .where('deletedAt', 'is', null)
+    .orderBy('createdAt')
+    .orderBy('name')
+    .execute();
+}

@@ -26,10 +26,7 @@ export interface DatabaseConnections {
 }
 
 // By default pg turns a date into midnight in the server's time zone, and gives a time with seconds.
-const DATE_ARRAY_TYPE_ID: number = 1182;
-const TEXT_ARRAY_TYPE_ID: number = 1009;
 pg.types.setTypeParser(pg.types.builtins.DATE, (date) => date);
-pg.types.setTypeParser(DATE_ARRAY_TYPE_ID, pg.types.getTypeParser(TEXT_ARRAY_TYPE_ID) as (text: string) => string[]);
 pg.types.setTypeParser(pg.types.builtins.TIME, (time) => time.slice(0, 5));
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 

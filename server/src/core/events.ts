@@ -6,6 +6,7 @@ export const EVENT_CHANNEL = 'server_events';
 /** What servers tell each other. Events carry ids, because a NOTIFY payload is limited to 8,000 bytes. */
 export type ServerEvent =
   | { type: 'notificationsCreated'; batchKey: string }
+  | { type: 'messageSent'; conversationId: string; messageId: string }
   /** The devices of the user, and of the office's members, should refetch what they show. */
   | { type: 'dataChanged'; userId: string | null; officeId: string | null; exceptSessionId?: string }
   /** Some of the user's sessions ended, or the user's access changed. */

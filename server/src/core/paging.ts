@@ -14,10 +14,11 @@ export interface PageOrder {
   cursor: string | undefined;
 }
 
-function decodeCursor(cursor: string): [Date, string] {
+/** A cursor is the last row's sort key, as an integer, and its id. */
+export function decodeCursor(cursor: string): [sortKey: number, id: string] {
   const parts = cursorSchema.safeParse(cursor.split('_'));
   if (!parts.success) throw createFieldError('cursor', 'The page cursor is not valid.');
-  return [new Date(parts.data[0]), parts.data[1]];
+  return parts.data;
 }
 
 /** Orders and limits `query` by keyset. It selects one row more than a page, from which `toPage` detects the end. */
@@ -32,24 +33,24 @@ export function paginateQuery<Schema, Table extends keyof Schema, Output>(
     .limit(sql.lit(PAGE_SIZE + 1));
   if (cursor === undefined) return firstPage;
 
-  const [instant, id] = decodeCursor(cursor);
+  const [timeMs, id] = decodeCursor(cursor);
   return firstPage.where(
     sql`(${instantColumn}, ${idColumn})`,
     direction === 'asc' ? '>' : '<',
-    sql`(${instant}, ${id})`,
+    sql`(${new Date(timeMs)}, ${id})`,
   );
 }
 
 /** `getKey` returns a row's values of the two columns that `paginateQuery` ordered by. */
 export function toPage<SourceRow, Item>(
   rows: SourceRow[],
-  getKey: (row: SourceRow) => [Date, string],
+  getKey: (row: SourceRow) => [Date | number, string],
   toItem: (row: SourceRow) => Item,
 ): Page<Item> {
   const items = rows.slice(0, PAGE_SIZE).map(toItem);
   const lastRow = rows[PAGE_SIZE - 1];
   if (rows.length <= PAGE_SIZE || !lastRow) return { items, nextCursor: null };
 
-  const [instant, id] = getKey(lastRow);
-  return { items, nextCursor: `${instant.getTime()}_${id}` };
+  const [sortKey, id] = getKey(lastRow);
+  return { items, nextCursor: `${Number(sortKey)}_${id}` };
 }

@@ -10,7 +10,7 @@ import { ApiError, collectFieldErrors } from '@dental-shifts/domain/errors';
 import { MAX_UPLOAD_BYTES } from '@dental-shifts/domain/uploads/api';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { sql } from 'kysely';
-import { authorizeActor, type Actor } from '../access/actor';
+import { authorizeRequest, type Actor } from '../access/actor';
 import { authenticateToken } from '../access/authenticate';
 import type { ServerContext } from './context';
 import type { RequestContext, Route } from './route';
@@ -84,7 +84,7 @@ function registerRoute(http: FastifyInstance, server: ServerContext, route: Rout
     async onRequest(request) {
       const token = readBearerToken(request);
       request.actor = token ? await authenticateToken(server, token) : null;
-      authorizeActor(request.actor, endpoint.access);
+      authorizeRequest(endpoint.access, request.actor, token);
     },
     handler: async (request, reply) => sendOutput(reply, endpoint, await handleRequest(server, route, request)),
   });

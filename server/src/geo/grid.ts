@@ -3,13 +3,13 @@
  * and its unit vector, whose dot product with another is the cosine of the great-circle angle between them.
  */
 import type { Coordinates } from '@dental-shifts/domain/distance';
-import geolib from 'geolib';
+import { convertDistance, earthRadius, getDistance, toDeg, toRad } from 'geolib';
 import { sql, type RawBuilder } from 'kysely';
 
 const CELLS_PER_DEGREE = 2;
 const CELLS_PER_ROW = 360 * CELLS_PER_DEGREE;
 /** geolib's radius, so that the SQL filter agrees with the miles shown. */
-const EARTH_RADIUS_MILES = geolib.convertDistance(geolib.earthRadius, 'mi');
+const EARTH_RADIUS_MILES = convertDistance(earthRadius, 'mi');
 
 interface GridPosition {
   cell: number;
@@ -35,7 +35,7 @@ function toCell(rowIndex: number, columnIndex: number): number {
 }
 
 export function toGridPosition({ latitude, longitude }: Coordinates): GridPosition {
-  const [latitudeRadians, longitudeRadians] = [geolib.toRad(latitude), geolib.toRad(longitude)];
+  const [latitudeRadians, longitudeRadians] = [toRad(latitude), toRad(longitude)];
   return {
     cell: toCell(toRowIndex(latitude), toColumnIndex(longitude)),
     x: Math.cos(latitudeRadians) * Math.cos(longitudeRadians),
@@ -47,9 +47,9 @@ export function toGridPosition({ latitude, longitude }: Coordinates): GridPositi
 /** The cells of the circle's bounding box. */
 export function listCellsWithin({ latitude, longitude }: Coordinates, radiusMiles: number): number[] {
   const radiusRadians = radiusMiles / EARTH_RADIUS_MILES;
-  const latitudeSpan = geolib.toDeg(radiusRadians);
-  const longitudeSine = Math.sin(radiusRadians) / Math.cos(geolib.toRad(latitude));
-  const longitudeSpan = longitudeSine < 1 ? geolib.toDeg(Math.asin(longitudeSine)) : 180;
+  const latitudeSpan = toDeg(radiusRadians);
+  const longitudeSine = Math.sin(radiusRadians) / Math.cos(toRad(latitude));
+  const longitudeSpan = longitudeSine < 1 ? toDeg(Math.asin(longitudeSine)) : 180;
 
   const cells = new Set<number>();
   for (let row = toRowIndex(latitude - latitudeSpan); row <= toRowIndex(latitude + latitudeSpan); row++) {
@@ -65,7 +65,7 @@ export function listCellsWithin({ latitude, longitude }: Coordinates, radiusMile
 }
 
 export function measureMiles(from: Coordinates, to: Coordinates): number {
-  return geolib.convertDistance(geolib.getDistance([from.longitude, from.latitude], [to.longitude, to.latitude]), 'mi');
+  return convertDistance(getDistance([from.longitude, from.latitude], [to.longitude, to.latitude]), 'mi');
 }
 
 function buildDotProduct(columns: PositionColumns, center: Coordinates): RawBuilder<number> {

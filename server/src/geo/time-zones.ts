@@ -10,6 +10,12 @@ export function findTimeZone({ latitude, longitude }: Coordinates): string {
   return timeZone;
 }
 
+/** Whether `timeZone` exists and lies between Hawaii and the East Coast. */
+export function isUsTimeZone(timeZone: string, now: Date): boolean {
+  const offsetHours = DateTime.fromJSDate(now, { zone: timeZone }).offset / 60;
+  return offsetHours >= -10 && offsetHours <= -4;
+}
+
 export function toInstant(localDate: string, clockTime: string, timeZone: string): Date {
   return DateTime.fromISO(`${localDate}T${clockTime}`, { zone: timeZone }).toJSDate();
 }

@@ -9,6 +9,10 @@ type Value<T> = T | Expression<T>;
 
 export const PROVIDER_ID = sql.ref<string>('providers.id');
 
+export const HAS_VERIFIED_LICENSE = sql<boolean>`EXISTS (
+  SELECT FROM licenses WHERE licenses.provider_id = providers.id AND licenses.status = 'verified'
+)`;
+
 export type ProviderQuery<Output = object> = SelectQueryBuilder<DB, 'providers' | 'providerProfiles', Output>;
 
 /** Either side has blocked the other. */
@@ -18,6 +22,15 @@ export function isBlockedPair(providerId: Value<string>, officeId: Value<string>
 
 export function isFavorite(providerId: Value<string>, officeId: Value<string>): RawBuilder<boolean> {
   return sql`EXISTS (SELECT FROM favorites WHERE favorites.provider_id = ${providerId} AND favorites.office_id = ${officeId})`;
+}
+
+/** An application that awaits an answer, or that the office declined. */
+export function hasStandingApplication(providerId: Value<string>, shiftId: string): RawBuilder<boolean> {
+  return sql`EXISTS (
+    SELECT FROM applications
+    WHERE applications.shift_id = ${shiftId} AND applications.provider_id = ${providerId}
+      AND (applications.status IN ('pending', 'countered') OR applications.end_reason = 'officeDeclined')
+  )`;
 }
 
 /** Matches the `bookings_no_overlap` constraint, whose index it uses. */
@@ -61,5 +74,5 @@ export function selectReachableProviders(db: Database, officeId: string): Provid
     .where(
       sql<boolean>`NOT EXISTS (SELECT FROM users WHERE users.id = providers.id AND users.suspended_at IS NOT NULL)`,
     )
-    .where(({ not }) => not(isBlockedPair(PROVIDER_ID, officeId)));
+    .where((eb) => eb.not(isBlockedPair(PROVIDER_ID, officeId)));
 }

@@ -23,7 +23,7 @@ export function selectReceivedApplications(
   return db
     .selectFrom('applications')
     .where('applications.status', 'in', ACTIVE_APPLICATION_STATUSES)
-    .where(({ not, ref }) => not(isBlockedPair(ref('applications.providerId'), officeId)));
+    .where((eb) => eb.not(isBlockedPair(eb.ref('applications.providerId'), officeId)));
 }
 
 function toReceivedApplication(

@@ -26,6 +26,9 @@ export async function endAllSessions(tx: Transaction, userId: string): Promise<v
   await publishEvent(tx, { type: 'accessChanged', userId });
 }
 
-export const purgeSessions = defineSweep('purge-sessions', async ({ db, now }) => {
-  await db.deleteFrom('sessions').where('expiresAt', '<=', now).execute();
-});
+export const purgeSessions = defineSweep('purge-sessions', ({ transact }) =>
+  transact(async (tx) => {
+    const expired = await tx.db.deleteFrom('sessions').where('expiresAt', '<=', tx.now).returning('userId').execute();
+    for (const { userId } of expired) await publishEvent(tx, { type: 'accessChanged', userId });
+  }),
+);

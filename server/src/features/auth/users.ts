@@ -1,8 +1,10 @@
 import type { UserKind } from '@dental-shifts/domain/auth/api';
-import { ApiError } from '@dental-shifts/domain/errors';
+import { ApiError, createNotFoundError } from '@dental-shifts/domain/errors';
+import type { NotNull } from 'kysely';
 import type { Transaction } from '../../core/context';
 import type { Database, Row } from '../../core/database';
 import { publishEvent } from '../../core/events';
+import { endAllSessions } from './sessions';
 
 interface NewUser {
   kind: UserKind;
@@ -20,7 +22,7 @@ export async function createUser(tx: Transaction, user: NewUser): Promise<string
   const created = await tx.db
     .insertInto('users')
     .values({ ...user, createdAt: tx.now })
-    .onConflict((conflict) => conflict.column('email').doNothing())
+    .onConflict((conflict) => conflict.doNothing())
     .returning('id')
     .executeTakeFirstOrThrow(() => new ApiError('conflict', 'This email already has an account. Sign in instead.'));
   return created.id;
@@ -29,4 +31,31 @@ export async function createUser(tx: Transaction, user: NewUser): Promise<string
 export async function assignUserToOffice(tx: Transaction, userId: string, officeId: string): Promise<void> {
   await tx.db.updateTable('users').set({ officeId }).where('id', '=', userId).execute();
   await publishEvent(tx, { type: 'accessChanged', userId });
+}
+
+export async function setUserSuspended(
+  tx: Transaction,
+  userId: string,
+  isSuspended: boolean,
+): Promise<Row<'users'> & { email: string }> {
+  await publishEvent(tx, { type: 'accessChanged', userId });
+  return tx.db
+    .updateTable('users')
+    .set({ suspendedAt: isSuspended ? tx.now : null })
+    .where('id', '=', userId)
+    .where('deletedAt', 'is', null)
+    .where('suspendedAt', isSuspended ? 'is' : 'is not', null)
+    .returningAll()
+    .$narrowType<{ email: NotNull }>()
+    .executeTakeFirstOrThrow(() => createNotFoundError(isSuspended ? 'active user' : 'suspended user'));
+}
+
+export async function anonymizeUser(tx: Transaction, userId: string, email: string): Promise<void> {
+  await tx.db.deleteFrom('challenges').where('email', '=', email).execute();
+  await tx.db
+    .updateTable('users')
+    .set({ email: null, passwordHash: null, phone: null, officeId: null, deletedAt: tx.now })
+    .where('id', '=', userId)
+    .execute();
+  await endAllSessions(tx, userId);
 }

@@ -4,6 +4,7 @@ import type { Row } from '../../core/database';
 import { describeShift } from '../../views/describe-shift';
 import { acceptApplication } from '../applications/accept-application';
 import { createBooking } from '../bookings/create-booking';
+import { requestCalendarSync } from '../calendar/request-sync';
 import { notifyOffice, notifyUser } from '../notifications/notify';
 import { fillShift } from '../shifts/transitions';
 
@@ -23,6 +24,7 @@ export async function bookShift(
   await fillShift(tx, shift);
   const booking = await createBooking(tx, shift, provider, offer);
   await acceptApplication(tx, shift, provider, booking);
+  await requestCalendarSync(tx, booking);
 
   const confirmation = { type: 'bookingConfirmed', body: describeShift(shift, booking), shift } as const;
   await notifyUser(tx, provider.id, { ...confirmation, title: `You're confirmed at ${office.name}` });

@@ -10,7 +10,7 @@ export const listSeriesDates = defineRoute(marketplaceApi.listSeriesDates, async
   const rows = await selectProviderShifts(db, profile.id)
     .where('shifts.seriesId', '=', seriesId)
     .where(isShiftOpen(now))
-    .where(({ not, ref }) => not(isBlockedPair(profile.id, ref('shifts.officeId'))))
+    .where((eb) => eb.not(isBlockedPair(profile.id, eb.ref('shifts.officeId'))))
     .orderBy('shifts.startsAt')
     .execute();
   return rows.map((row) => toProviderShift(row, chooseOrigin(profile), now));

@@ -42,7 +42,7 @@ function buildPageIds(db: Database, search: Search): RawBuilder<unknown> {
     .where('startsAt', '<', addMilliseconds(new Date(toDate), 2 * DAY_MS))
     .where((eb) => eb.between('localDate', fromDate, toDate))
     .where(isInsideCircle('shifts.', origin, maxMiles))
-    .where(({ not, ref }) => not(isBlockedPair(providerId, ref('shifts.officeId'))))
+    .where((eb) => eb.not(isBlockedPair(providerId, eb.ref('shifts.officeId'))))
     // A series is listed once, under its first matching date, so that it does not bury other offices' shifts.
     .where(
       sql<boolean>`(shifts.series_id IS NULL OR NOT EXISTS (

@@ -1,6 +1,6 @@
-import { formatCount } from '@dental-shifts/domain/plural';
 import { getAppUrl } from '../../config';
 import { defineJob } from '../../core/jobs';
+import { formatNotificationBody } from './list-notifications';
 import { queueMail } from './queue-mail';
 
 export const emailNotifications = defineJob<{ batchKey: string }>('email-notifications', ({ transact }, { batchKey }) =>
@@ -16,10 +16,9 @@ export const emailNotifications = defineJob<{ batchKey: string }>('email-notific
       .execute();
 
     for (const { email, title, body, shiftCount, shiftId } of notifications) {
-      const laterDates = shiftCount > 1 ? `, and ${formatCount(shiftCount - 1, 'more date')}` : '';
+      const details = formatNotificationBody({ body, shiftCount });
       const link = getAppUrl(tx.config) + (shiftId ? `/shifts/${shiftId}` : '');
-      if (email)
-        await queueMail(tx, { to: email, subject: title, text: `${title}\n${body}${laterDates}\n\n${link}\n` });
+      if (email) await queueMail(tx, { to: email, subject: title, text: `${title}\n${details}\n\n${link}\n` });
     }
   }),
 );

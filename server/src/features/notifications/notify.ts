@@ -7,6 +7,7 @@ import { publishEvent } from '../../core/events';
 import { enqueueJob } from '../../core/jobs';
 import { hashText } from '../../core/secrets';
 import { emailNotifications } from './email-notifications';
+import { pushNotifications } from './push-notifications';
 
 const EMAILED_TYPES: readonly NotificationType[] = ['bookingConfirmed', 'bookingCancelled'];
 
@@ -48,6 +49,7 @@ export async function notifyUsers(
 
   await publishEvent(tx, { type: 'notificationsCreated', batchKey });
   const delivery = { key: batchKey, delayMs: shift?.seriesId ? SERIES_DELIVERY_DELAY_MS : 0 };
+  await enqueueJob(tx, pushNotifications, { batchKey }, delivery);
   if (EMAILED_TYPES.includes(type)) await enqueueJob(tx, emailNotifications, { batchKey }, delivery);
 }
 

@@ -1,5 +1,6 @@
 import { pickAddress } from '@dental-shifts/domain/address';
 import { officesApi } from '@dental-shifts/domain/offices/api';
+import { listBranches } from '../../access/branches';
 import { defineRoute } from '../../core/route';
 import { getClockTimeInZone, getDateInZone } from '../../geo/time-zones';
 
@@ -9,14 +10,7 @@ export const getOffice = defineRoute(officesApi.getOffice, async ({ db, actor, n
     .select(['id', 'name'])
     .where('id', '=', actor.officeId)
     .executeTakeFirstOrThrow();
-  const branches = await db
-    .selectFrom('branches')
-    .selectAll()
-    .where('officeId', '=', office.id)
-    .where('deletedAt', 'is', null)
-    .orderBy('createdAt')
-    .orderBy('name')
-    .execute();
+  const branches = await listBranches(db, office.id);
   return {
     ...office,
     branches: branches.map((branch) => ({

@@ -14,6 +14,7 @@ import {
   selectReachableProviders,
   type ProviderQuery,
 } from '../../views/provider-conditions';
+import { formatNotificationBody } from '../notifications/list-notifications';
 import { notifyUsers } from '../notifications/notify';
 
 const ALERT_RADIUS_MILES = 25;
@@ -35,14 +36,14 @@ export async function announcePostedShifts(
   officeName: string,
   shifts: Row<'shifts'>[],
 ): Promise<void> {
-  const [shift, ...laterShifts] = shifts;
+  const [shift] = shifts;
   if (!shift) return;
 
   const eligible = selectRecipients(tx, shift).where(isEligibleFor(shift));
   const subscribers = eligible
     .where('alertsOnEveryMatch', '=', true)
     .where(isWithinMiles('provider_profiles.origin_', shift, MAX_COMMUTE_MILES))
-    .where(({ or }) => or(shifts.map(isAvailableFor)));
+    .where((eb) => eb.or(shifts.map(isAvailableFor)));
   const nearby = eligible.where(isWithinMiles('provider_profiles.origin_', shift, ALERT_RADIUS_MILES));
   const recipients = eligible
     .where(isFavorite(PROVIDER_ID, shift.officeId))
@@ -50,9 +51,8 @@ export async function announcePostedShifts(
 
   await notifyUsers(tx, recipients, {
     type: 'shiftPosted',
-    title: `${laterShifts.length > 0 ? formatCount(shifts.length, 'new shift') : 'New shift'} at ${officeName}`,
-    body:
-      describeShift(shift) + (laterShifts.length > 0 ? `, and ${formatCount(laterShifts.length, 'more date')}` : ''),
+    title: `${shifts.length > 1 ? formatCount(shifts.length, 'new shift') : 'New shift'} at ${officeName}`,
+    body: formatNotificationBody({ body: describeShift(shift), shiftCount: shifts.length }),
     shift,
   });
 }

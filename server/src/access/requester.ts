@@ -1,0 +1,23 @@
+import { sql, type RawBuilder } from 'kysely';
+import type { RequestContext } from '../core/route';
+import { hashText } from '../core/secrets';
+
+/** Who owns a ticket or an upload: a user, or a device without an account. Exactly one property is set. */
+export interface Owner {
+  ownerUserId?: string | null;
+  guestTokenHash?: string | null;
+}
+
+export function getRequester({ actor, bearerToken }: RequestContext<'accountOrGuest'>): Owner {
+  return actor ? { ownerUserId: actor.userId } : { guestTokenHash: bearerToken && hashText(bearerToken) };
+}
+
+/** SQL on `tickets` or `uploads`. */
+export function isOwnedBy({ ownerUserId = null, guestTokenHash = null }: Owner): RawBuilder<boolean> {
+  return ownerUserId ? sql`owner_user_id = ${ownerUserId}` : sql`guest_token_hash = ${guestTokenHash}`;
+}
+
+/** SQL on `tickets` or `uploads`: the caller is the row's owner, or staff. */
+export function isReadableBy(context: RequestContext<'accountOrGuest'>): RawBuilder<boolean> {
+  return context.actor?.kind === 'staff' ? sql`true` : isOwnedBy(getRequester(context));
+}

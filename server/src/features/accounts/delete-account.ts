@@ -1,0 +1,59 @@
+import { accountsApi } from '@dental-shifts/domain/accounts/api';
+import type { Actor } from '../../access/actor';
+import { lockProviders } from '../../access/locks';
+import { getParty } from '../../access/party';
+import type { Transaction } from '../../core/context';
+import { defineRoute } from '../../core/route';
+import { confirmPassword } from '../auth/confirm-password';
+import { loadCurrentUser } from '../auth/current-user';
+import { countCancellableShifts } from '../bookings/unfinished-shifts';
+import { startCalendarDisconnect } from '../calendar/disconnect-calendar';
+import { eraseInvites } from '../delegates/invite-delegate';
+import { loadDelegates } from '../delegates/list-delegates';
+import { eraseCredentials } from '../licenses/documents';
+import { eraseConversations, eraseSentMessages } from '../messaging/erase-messages';
+import { closeOffice } from '../offices/close-office';
+import { anonymizeProvider } from '../providers/provider-record';
+import { eraseUser } from './erase-user';
+import { withdrawProvider } from './withdraw-provider';
+
+async function deleteProvider(tx: Transaction, actor: Actor): Promise<void> {
+  const providerId = actor.userId;
+  await lockProviders(tx, [providerId]);
+  await anonymizeProvider(tx, providerId);
+  await eraseCredentials(tx, providerId);
+  await eraseConversations(tx, getParty(actor));
+  await eraseUser(tx, await loadCurrentUser(tx.db, providerId));
+  // Last, so that the offices' notices say "Former professional" and are not among the erased bell items.
+  await withdrawProvider(tx, providerId);
+  await startCalendarDisconnect(tx, providerId);
+}
+
+/** Delegates exist only for their office, so their accounts end with it. */
+async function deleteOffice(tx: Transaction, actor: Actor, officeId: string): Promise<void> {
+  await closeOffice(tx, officeId);
+  await eraseConversations(tx, getParty(actor));
+  await eraseInvites(tx, { officeId });
+  const { delegates } = await loadDelegates(tx, officeId);
+  for (const delegate of delegates) await eraseUser(tx, delegate);
+}
+
+export const previewAccountDeletion = defineRoute(accountsApi.previewAccountDeletion, (context) => {
+  const { kind, userId, officeId } = context.actor;
+  return countCancellableShifts(
+    context,
+    kind === 'officeOwner' && officeId ? { 'shifts.officeId': officeId } : { 'bookings.providerId': userId },
+  );
+});
+
+export const deleteAccount = defineRoute(accountsApi.deleteAccount, async (context, { password }) => {
+  const { actor } = context;
+  await confirmPassword(context, password);
+
+  await context.transact(async (tx) => {
+    if (actor.kind === 'provider') return deleteProvider(tx, actor);
+    if (actor.kind === 'officeOwner' && actor.officeId) await deleteOffice(tx, actor, actor.officeId);
+    await eraseSentMessages(tx, actor.userId);
+    return eraseUser(tx, await loadCurrentUser(tx.db, actor.userId));
+  });
+});

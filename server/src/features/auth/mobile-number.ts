@@ -1,0 +1,38 @@
+import { accountsApi } from '@dental-shifts/domain/accounts/api';
+import { DAY_MS } from '@dental-shifts/domain/duration';
+import { ApiError, createNotFoundError } from '@dental-shifts/domain/errors';
+import { enforceRateLimit, type RateLimit } from '../../core/rate-limit';
+import { defineRoute } from '../../core/route';
+import { enforceCodeRateLimits, redeemCode, startChallenge } from './challenges';
+import { confirmPassword } from './confirm-password';
+import { loadCurrentUser } from './current-user';
+
+const TEXTS_PER_NUMBER: RateLimit = { name: 'texts-per-number', maxCount: 10, windowMs: DAY_MS };
+
+/** Needs the password, because whoever controls the number can reset the password by text. */
+export const startPhoneVerification = defineRoute(
+  accountsApi.startPhoneVerification,
+  async (context, { phone, password }) => {
+    if (!context.services.sms) throw new ApiError('conflict', 'Text messages are unavailable.');
+    await confirmPassword(context, password);
+    const { id: userId, email } = await loadCurrentUser(context.db, context.actor.userId);
+    await enforceCodeRateLimits(context, email);
+    await enforceRateLimit(context, TEXTS_PER_NUMBER, phone);
+    return context.transact((tx) => startChallenge(tx, { purpose: 'phone', userId, email, phone }));
+  },
+);
+
+export const verifyPhone = defineRoute(accountsApi.verifyPhone, (context, input) =>
+  redeemCode(context, { ...input, purpose: 'phone' }, async (tx, { userId, phone }) => {
+    if (userId !== context.actor.userId) throw createNotFoundError('code');
+    await tx.db.updateTable('users').set({ phone }).where('id', '=', userId).execute();
+  }),
+);
+
+export const removePhone = defineRoute(accountsApi.removePhone, ({ actor, transact }) =>
+  transact(async (tx) => {
+    await tx.db.updateTable('users').set({ phone: null }).where('id', '=', actor.userId).execute();
+    // An open reset challenge could otherwise still be resent to the removed number.
+    await tx.db.deleteFrom('challenges').where('userId', '=', actor.userId).where('phone', 'is not', null).execute();
+  }),
+);

@@ -1,0 +1,58 @@
+import { createNotFoundError } from '@dental-shifts/domain/errors';
+import { messagingApi, type Conversation } from '@dental-shifts/domain/messaging/api';
+import type { Page } from '@dental-shifts/domain/paging';
+import { sql, type Expression } from 'kysely';
+import { isConversationVisible } from '../../access/conversations';
+import { paginateQuery, toPage } from '../../core/paging';
+import { defineRoute, type RequestContext } from '../../core/route';
+import { selectShiftSummaries, toShiftSummary } from '../../views/shift-summary';
+
+async function loadConversationPage(
+  { db, actor, now }: RequestContext<'party'>,
+  filter: Expression<boolean>,
+  cursor?: string,
+): Promise<Page<Conversation>> {
+  const query = selectShiftSummaries(db, actor)
+    .innerJoin('conversations', 'conversations.shiftId', 'shifts.id')
+    .innerJoin('providers', 'providers.id', 'conversations.providerId')
+    .select([
+      'conversations.id as conversationId',
+      'conversations.providerId',
+      'conversations.lastActivityAt',
+      'providers.fullName as providerName',
+      sql<boolean>`bookings.provider_id IS NOT DISTINCT FROM conversations.provider_id`.as('isBooked'),
+      sql<boolean>`EXISTS (
+        SELECT FROM unread_conversations WHERE conversation_id = conversations.id AND user_id = ${actor.userId}
+      )`.as('isUnread'),
+      sql<string | null>`(
+        SELECT body FROM messages WHERE conversation_id = conversations.id ORDER BY sent_at DESC LIMIT 1
+      )`.as('lastMessageBody'),
+    ])
+    .where(isConversationVisible(actor))
+    .where(filter);
+  const rows = await paginateQuery(query, {
+    columns: ['lastActivityAt', 'conversations.id'],
+    direction: 'desc',
+    cursor,
+  }).execute();
+  return toPage(
+    rows,
+    (row) => [row.lastActivityAt, row.conversationId],
+    (row) => ({
+      ...row,
+      id: row.conversationId,
+      shift: toShiftSummary(row, now),
+      lastActivityAt: row.lastActivityAt.toISOString(),
+    }),
+  );
+}
+
+export const listConversations = defineRoute(messagingApi.listConversations, (context, { cursor }) =>
+  loadConversationPage(context, sql`conversations.is_listed`, cursor),
+);
+
+export const getConversation = defineRoute(messagingApi.getConversation, async (context, { conversationId }) => {
+  const { items } = await loadConversationPage(context, sql`conversations.id = ${conversationId}`);
+  if (!items[0]) throw createNotFoundError('conversation');
+  return items[0];
+});

@@ -1,0 +1,74 @@
+import { DAY_MS } from '@dental-shifts/domain/duration';
+import { createNotFoundError } from '@dental-shifts/domain/errors';
+import { moderationApi } from '@dental-shifts/domain/moderation/api';
+import { getParty, pairWithCounterpart } from '../../access/party';
+import type { Transaction } from '../../core/context';
+import { paginateQuery, toPage } from '../../core/paging';
+import { enforceRateLimit, type RateLimit } from '../../core/rate-limit';
+import { defineRoute } from '../../core/route';
+import { loadPartyNames } from '../../views/party-names';
+import { queueStaffMail } from '../notifications/queue-mail';
+
+const REPORTS_PER_USER: RateLimit = { name: 'reports-per-user', maxCount: 20, windowMs: DAY_MS };
+
+export const reportCounterpart = defineRoute(
+  moderationApi.reportCounterpart,
+  async (context, { counterpartId, body }) => {
+    const { actor } = context;
+    await enforceRateLimit(context, REPORTS_PER_USER, actor.userId);
+    return context.transact(async (tx) => {
+      const pair = pairWithCounterpart(actor, counterpartId);
+      await loadPartyNames(tx.db, pair);
+      const { id: reportId } = await tx.db
+        .insertInto('reports')
+        .values({ ...pair, reporterId: actor.userId, reportedBy: getParty(actor).side, body, createdAt: tx.now })
+        .returning('id')
+        .executeTakeFirstOrThrow();
+      await queueStaffMail(tx, { subject: 'A user was reported', text: `Report id: ${reportId}\n` });
+      return { reportId };
+    });
+  },
+);
+
+export const listOpenReports = defineRoute(moderationApi.listOpenReports, async ({ db }, { cursor }) => {
+  const query = db
+    .selectFrom('reports')
+    .innerJoin('offices', 'offices.id', 'reports.officeId')
+    .innerJoin('providers', 'providers.id', 'reports.providerId')
+    .selectAll('reports')
+    .select(['offices.name as officeName', 'ownerUserId', 'fullName as providerName'])
+    .where('reports.closedAt', 'is', null);
+  const rows = await paginateQuery(query, {
+    columns: ['reports.createdAt', 'reports.id'],
+    direction: 'asc',
+    cursor,
+  }).execute();
+  return toPage(
+    rows,
+    (row) => [row.createdAt, row.id],
+    (row) => ({
+      ...row,
+      reportedUserId: row.reportedBy === 'office' ? row.providerId : row.ownerUserId,
+      createdAt: row.createdAt.toISOString(),
+    }),
+  );
+});
+
+export const closeReport = defineRoute(moderationApi.closeReport, ({ transact }, { reportId }) =>
+  transact(async (tx) => {
+    await tx.db
+      .updateTable('reports')
+      .set({ closedAt: tx.now })
+      .where('id', '=', reportId)
+      .returning('id')
+      .executeTakeFirstOrThrow(() => createNotFoundError('report'));
+  }),
+);
+
+/** Deletes the reports by the user, and those about them, whose text can name them. */
+export async function eraseReports(tx: Transaction, userId: string): Promise<void> {
+  await tx.db
+    .deleteFrom('reports')
+    .where((eb) => eb.or({ reporterId: userId, providerId: userId }))
+    .execute();
+}

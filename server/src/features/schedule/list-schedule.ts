@@ -1,0 +1,67 @@
+import { DAY_MS, addMilliseconds } from '@dental-shifts/domain/duration';
+import { getMonthEnd, getMonthStart } from '@dental-shifts/domain/local-date';
+import { scheduleApi, type ScheduleList } from '@dental-shifts/domain/schedule/api';
+import { sql, type RawBuilder } from 'kysely';
+import { loadOwnProfile } from '../../access/providers';
+import { paginateQuery, toPage } from '../../core/paging';
+import { defineRoute, type RequestContext } from '../../core/route';
+import { isBlockedPair } from '../../views/provider-conditions';
+import { chooseOrigin, selectProviderShifts, toProviderShift, type ProviderShiftRow } from '../../views/provider-shift';
+import { isShiftOpen } from '../../views/shift-status';
+import type { ShiftSummaryQuery } from '../../views/shift-summary';
+
+/** `earliestStart` only bounds the index range over the provider's booking history. */
+function selectScheduleShifts(
+  { db, actor, now }: RequestContext<'provider'>,
+  lists: ScheduleList[],
+  earliestStart: Date,
+): ShiftSummaryQuery<ProviderShiftRow> {
+  const isOwn = sql`provider_id = ${actor.userId}`;
+  const shiftIdsByList: Record<ScheduleList, RawBuilder<unknown>> = {
+    booked: sql`SELECT shift_id FROM bookings WHERE ${isOwn} AND status <> 'cancelled' AND starts_at >= ${earliestStart}`,
+    applied: sql`SELECT shift_id FROM applications WHERE ${isOwn} AND status IN ('pending', 'countered')`,
+    pinged: sql`SELECT shift_id FROM pings WHERE ${isOwn} AND status = 'sent'`,
+  };
+  return selectProviderShifts(db, actor.userId)
+    .where(
+      sql<boolean>`shifts.id = ANY(ARRAY(${sql.join(
+        lists.map((list) => shiftIdsByList[list]),
+        sql` UNION ALL `,
+      )}))`,
+    )
+    .where((eb) =>
+      eb.or([
+        eb('bookings.id', 'is not', null),
+        eb.and([isShiftOpen(now), eb.not(isBlockedPair(actor.userId, eb.ref('shifts.officeId')))]),
+      ]),
+    );
+}
+
+export const listMonthShifts = defineRoute(scheduleApi.listMonthShifts, async (context, { date }) => {
+  const origin = chooseOrigin(await loadOwnProfile(context.db, context.actor.userId));
+  const rows = await selectScheduleShifts(context, ['booked', 'applied'], new Date(getMonthStart(date)))
+    .where((eb) => eb.between('localDate', getMonthStart(date), getMonthEnd(date)))
+    .orderBy('shifts.startsAt')
+    .execute();
+  return rows.map((row) => toProviderShift(row, origin, context.now));
+});
+
+export const listUpcomingShifts = defineRoute(scheduleApi.listUpcomingShifts, async (context, { list, cursor }) => {
+  const { db, actor, now } = context;
+  const origin = chooseOrigin(await loadOwnProfile(db, actor.userId));
+  const query = selectScheduleShifts(context, [list], addMilliseconds(now, -2 * DAY_MS)).where(
+    ({ fn }) => fn.coalesce('bookings.endsAt', 'shifts.endsAt'),
+    '>',
+    now,
+  );
+  const rows = await paginateQuery(query, {
+    columns: ['shifts.startsAt', 'shifts.id'],
+    direction: 'asc',
+    cursor,
+  }).execute();
+  return toPage(
+    rows,
+    (row) => [row.postedStartsAt, row.id],
+    (row) => toProviderShift(row, origin, now),
+  );
+});
