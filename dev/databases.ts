@@ -4,6 +4,7 @@ import pg from 'pg';
 /** The development database. Tests and benchmarks create their own on the same server. */
 export const DEV_DATABASE_URL = process.env.DATABASE_URL ?? 'postgres://localhost/dental_shifts_dev';
 
+const MAINTENANCE_DATABASE = 'postgres';
 const DATABASE_NAME_PATTERN = /^([^/]*\/\/[^/?]*)\/?([^?]*)/;
 
 export function getDatabaseName(databaseUrl: string): string {
@@ -14,12 +15,13 @@ export function getDatabaseUrl(databaseName: string): string {
   return addDefaultUser(DEV_DATABASE_URL.replace(DATABASE_NAME_PATTERN, `$1/${encodeURIComponent(databaseName)}`));
 }
 
-/** Runs one statement in the maintenance database, `postgres`. */
-async function runAdminQuery<ResultRow extends pg.QueryResultRow>(
+/** Runs one statement on a connection of its own. */
+export async function runQuery<ResultRow extends pg.QueryResultRow>(
+  databaseName: string,
   text: string,
   values: unknown[] = [],
 ): Promise<ResultRow[]> {
-  const client = new pg.Client({ connectionString: getDatabaseUrl('postgres'), connectionTimeoutMillis: 10_000 });
+  const client = new pg.Client({ connectionString: getDatabaseUrl(databaseName), connectionTimeoutMillis: 10_000 });
   try {
     await client.connect();
     return (await client.query<ResultRow>(text, values)).rows;
@@ -29,16 +31,17 @@ async function runAdminQuery<ResultRow extends pg.QueryResultRow>(
 }
 
 export async function hasDatabase(databaseName: string): Promise<boolean> {
-  const rows = await runAdminQuery('SELECT FROM pg_database WHERE datname = $1', [databaseName]);
+  const rows = await runQuery(MAINTENANCE_DATABASE, 'SELECT FROM pg_database WHERE datname = $1', [databaseName]);
   return rows.length > 0;
 }
 
 export async function createDatabase(databaseName: string, templateName = 'template0'): Promise<void> {
-  await runAdminQuery(
+  await runQuery(
+    MAINTENANCE_DATABASE,
     `CREATE DATABASE ${pg.escapeIdentifier(databaseName)} TEMPLATE ${pg.escapeIdentifier(templateName)} ENCODING 'UTF8'`,
   );
 }
 
 export async function dropDatabase(databaseName: string): Promise<void> {
-  await runAdminQuery(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(databaseName)} WITH (FORCE)`);
+  await runQuery(MAINTENANCE_DATABASE, `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(databaseName)} WITH (FORCE)`);
 }
