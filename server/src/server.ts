@@ -7,6 +7,7 @@ import { migrateDatabase } from './core/migrate';
 import { registerRoutes } from './core/register-routes';
 import { serveWebApp } from './core/web-app';
 import { features } from './features';
+import { WEB_BUILD_DIRECTORY } from './paths';
 import { serveSockets } from './realtime/serve-sockets';
 import type { Services } from './services/services';
 
@@ -31,7 +32,7 @@ export async function startServer(config: Config, services: Services): Promise<R
     context,
     features.flatMap(({ routes }) => routes),
   );
-  await serveWebApp(http);
+  await serveWebApp(http, WEB_BUILD_DIRECTORY);
   const url = await http.listen({ host: config.HOST, port: config.PORT });
 
   async function stop(): Promise<void> {
