@@ -44,9 +44,12 @@ export function createNotFoundError(noun: string): ApiError {
   return new ApiError('notFound', `We couldn't find that ${noun}.`);
 }
 
+/** A long array of invalid items would otherwise produce a response many times the size of its request. */
+const MAX_FIELD_ERROR_COUNT = 100;
+
 /** Keeps the first message for each path. */
 export function collectFieldErrors(error: z.ZodError): FieldErrors {
   const fieldErrors: FieldErrors = {};
-  for (const issue of error.issues) fieldErrors[issue.path.join('.')] ??= issue.message;
+  for (const issue of error.issues.slice(0, MAX_FIELD_ERROR_COUNT)) fieldErrors[issue.path.join('.')] ??= issue.message;
   return fieldErrors;
 }

@@ -40,6 +40,11 @@ function parseInput(endpoint: Endpoint, request: FastifyRequest): Record<string,
   );
 }
 
+/** RFC 8187, which reserves four characters that `encodeURIComponent` leaves unescaped. */
+function encodeHeaderParameter(value: string): string {
+  return encodeURIComponent(value).replace(/['()*]/g, (character) => `%${character.charCodeAt(0).toString(16)}`);
+}
+
 function sendOutput(reply: FastifyReply, endpoint: Endpoint, output: unknown): FastifyReply {
   reply.header('cache-control', 'no-store');
   if (endpoint.output === noOutput) return reply.code(204).send();
@@ -49,7 +54,7 @@ function sendOutput(reply: FastifyReply, endpoint: Endpoint, output: unknown): F
   const { fileName, contentType, content } = fileOutput.parse(output);
   return reply
     .type(contentType)
-    .header('content-disposition', `attachment; filename*=UTF-8''${encodeURIComponent(fileName)}`)
+    .header('content-disposition', `attachment; filename*=UTF-8''${encodeHeaderParameter(fileName)}`)
     .send(content);
 }
 
