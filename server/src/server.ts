@@ -24,7 +24,8 @@ export async function startServer(config: Config, services: Services): Promise<R
   await migrateDatabase(config.DATABASE_URL);
 
   const http = await createHttpServer(config);
-  const context: ServerContext = { config, services, log: http.log, ...connectDatabase(config, http.log) };
+  const connections = connectDatabase(config, (error) => http.log.warn({ err: error }, 'database connection lost'));
+  const context: ServerContext = { config, services, log: http.log, ...connections };
   await serveSockets(http, context);
   const jobRunner = await startJobRunner(context, features);
   registerRoutes(

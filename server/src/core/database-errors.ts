@@ -1,7 +1,13 @@
 import pg from 'pg';
 
 /** The database timed out or cannot be reached. Repeating the request may succeed. */
-export class DatabaseUnavailableError extends Error {}
+export class DatabaseUnavailableError extends Error {
+  /**
+   * SQLSTATE cannot_connect_now, which graphile-worker retries. It does not await the query that records a job's
+   * result, so a failure with any other code would be an unhandled rejection and end the process.
+   */
+  readonly code = '57P03';
+}
 
 /**
  * SQLSTATE prefixes: connection failure, idle-transaction timeout, deadlock, insufficient resources,

@@ -1,5 +1,4 @@
 import { userInfo } from 'node:os';
-import type { FastifyBaseLogger } from 'fastify';
 import {
   CamelCasePlugin,
   Kysely,
@@ -11,9 +10,11 @@ import {
 } from 'kysely';
 import pg from 'pg';
 import type { Config } from '../config';
-import { rethrowDriverError } from './database-errors';
+import { DatabasePool } from './database-pool';
 import type { DB } from './database-types';
 import { hashText } from './secrets';
+
+const CLIENT_TIMEOUT_MARGIN_MS = 500;
 
 export type Database = Kysely<DB>;
 export type Row<Table extends keyof DB> = Selectable<DB[Table]>;
@@ -36,8 +37,20 @@ export function addDefaultUser(databaseUrl: string): string {
   return hasUser ? databaseUrl : `${databaseUrl}${databaseUrl.includes('?') ? '&' : '?'}user=${userInfo().username}`;
 }
 
+/** PostgreSQL cancels a slow statement itself. The later client-side timeout is for a connection that hangs. */
+export function getTimeoutOptions(timeoutMs: number): pg.PoolConfig {
+  return {
+    connectionTimeoutMillis: timeoutMs,
+    statement_timeout: timeoutMs,
+    idle_in_transaction_session_timeout: timeoutMs,
+    query_timeout: timeoutMs + CLIENT_TIMEOUT_MARGIN_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: timeoutMs,
+  };
+}
+
 export function createPool(databaseUrl: string, options: pg.PoolConfig, onError: (error: Error) => void): pg.Pool {
-  const pool = new pg.Pool({ connectionString: addDefaultUser(databaseUrl), ...options });
+  const pool = new DatabasePool({ connectionString: addDefaultUser(databaseUrl), ...options });
   // A dropped connection emits 'error' on its client and, if idle, on the pool. Unhandled, either ends the process.
   pool.on('error', onError);
   pool.on('connect', (client) => client.on('error', onError));
@@ -48,9 +61,9 @@ function createKysely(pool: pg.Pool, { isPrepared }: { isPrepared: boolean }): D
   const dialectPool: PostgresPool = {
     end: () => pool.end(),
     async connect() {
-      const client = await pool.connect().catch(rethrowDriverError);
+      const client = await pool.connect();
       const query = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
-        client.query({ text, values, name: isPrepared ? hashText(text) : undefined }).catch(rethrowDriverError);
+        client.query({ text, values, name: isPrepared ? hashText(text) : undefined });
       return { query: query as unknown as PostgresPoolClient['query'], release: () => client.release() };
     },
   };
@@ -65,18 +78,11 @@ export async function evaluateCondition(db: Database, condition: RawBuilder<bool
   return result;
 }
 
-export function connectDatabase(config: Config, log: FastifyBaseLogger): DatabaseConnections {
-  const timeoutMs = config.DATABASE_TIMEOUT_MS;
+export function connectDatabase(config: Config, onConnectionLost: (error: Error) => void): DatabaseConnections {
   const pool = createPool(
     config.DATABASE_URL,
-    {
-      max: config.DATABASE_POOL_SIZE,
-      connectionTimeoutMillis: timeoutMs,
-      statement_timeout: timeoutMs,
-      idle_in_transaction_session_timeout: timeoutMs,
-      keepAlive: true,
-    },
-    (error) => log.warn({ err: error }, 'database connection lost'),
+    { max: config.DATABASE_POOL_SIZE, ...getTimeoutOptions(config.DATABASE_TIMEOUT_MS) },
+    onConnectionLost,
   );
   return { pool, db: createKysely(pool, { isPrepared: false }), preparedDb: createKysely(pool, { isPrepared: true }) };
 }

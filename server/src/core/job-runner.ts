@@ -4,7 +4,7 @@ import { Logger, parseCronItems, run, type Task } from 'graphile-worker';
 import { sql } from 'kysely';
 import pTimeout from 'p-timeout';
 import type { ServerContext } from './context';
-import { createPool } from './database';
+import { createPool, getTimeoutOptions } from './database';
 import type { Feature } from './feature';
 import { defineSweep, type JobContext, type RegisteredJob } from './jobs';
 import { purgeRateLimits } from './rate-limit';
@@ -26,6 +26,14 @@ const unlockAbandonedJobs = defineSweep('unlock-abandoned-jobs', async ({ db }) 
     WHERE locked_at < now() - ${JOB_TIMEOUT_MS + MINUTE_MS} * interval '1 millisecond'`.execute(db);
 });
 
+/** graphile-worker would keep a job forever after its last attempt, and a queued mail holds personal data. */
+const purgeExhaustedJobs = defineSweep('purge-exhausted-jobs', async ({ db }) => {
+  await sql`
+    SELECT graphile_worker.complete_jobs(array_agg(id))
+    FROM graphile_worker.jobs
+    WHERE attempts >= max_attempts AND locked_at IS NULL`.execute(db);
+});
+
 function createTask(server: ServerContext, job: RegisteredJob): Task {
   return (payload, helpers) => {
     const command = { now: server.services.clock.now(), commandId: randomUUID() };
@@ -44,6 +52,7 @@ export async function startJobRunner(server: ServerContext, features: Feature[])
   const { config, log } = server;
   const sweeps = [
     unlockAbandonedJobs,
+    purgeExhaustedJobs,
     purgeRequestLog,
     purgeRateLimits,
     ...features.flatMap((feature) => feature.sweeps ?? []),
@@ -51,8 +60,10 @@ export async function startJobRunner(server: ServerContext, features: Feature[])
   const jobs = [...sweeps, ...features.flatMap((feature) => feature.jobs ?? [])];
 
   // A separate pool, so that the queue keeps moving when requests exhaust the main one.
-  const pool = createPool(config.DATABASE_URL, { max: JOB_CONCURRENCY }, (error) =>
-    log.warn({ err: error }, 'job queue connection lost'),
+  const pool = createPool(
+    config.DATABASE_URL,
+    { max: JOB_CONCURRENCY, ...getTimeoutOptions(config.DATABASE_TIMEOUT_MS) },
+    (error) => log.warn({ err: error }, 'job queue connection lost'),
   );
   const runner = await run({
     pgPool: pool,

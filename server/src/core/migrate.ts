@@ -6,6 +6,7 @@ import { MIGRATIONS_DIRECTORY } from '../paths';
 import { createPool } from './database';
 
 const JOB_SCHEMA_LOCK_ID = 1;
+const CONNECTION_TIMEOUT_MS = 30_000;
 
 async function loadMigrations(): Promise<Record<string, Migration>> {
   const migrations: Record<string, Migration> = {};
@@ -23,7 +24,7 @@ async function loadMigrations(): Promise<Record<string, Migration>> {
 /** Brings the schema and the job queue's schema up to date. Several servers may call this at once. */
 export async function migrateDatabase(databaseUrl: string): Promise<void> {
   // This pool has no statement timeout. A lost connection also fails its query, so the event needs no handling.
-  const pool = createPool(databaseUrl, {}, () => undefined);
+  const pool = createPool(databaseUrl, { connectionTimeoutMillis: CONNECTION_TIMEOUT_MS }, () => undefined);
   const db = new Kysely({ dialect: new PostgresDialect({ pool }) });
   try {
     const { error } = await new Migrator({ db, provider: { getMigrations: loadMigrations } }).migrateToLatest();
