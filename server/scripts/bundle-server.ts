@@ -1,11 +1,11 @@
-/** Bundles the server into server/dist. */
+/** Bundles the server and the staff commands into server/dist. */
 import { fileURLToPath } from 'node:url';
 import { build } from 'esbuild';
 import manifest from '../package.json' with { type: 'json' };
 
 await build({
   absWorkingDir: fileURLToPath(new URL('..', import.meta.url)),
-  entryPoints: { main: 'src/main.ts' },
+  entryPoints: { main: 'src/main.ts', staff: 'src/staff-cli/main.ts', 'create-staff': 'src/staff-cli/create-staff.ts' },
   outdir: 'dist',
   bundle: true,
   // The domain workspace is TypeScript source, which Node cannot load, so it is the one dependency that is bundled.
