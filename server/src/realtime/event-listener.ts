@@ -35,7 +35,7 @@ export async function listenForEvents(
     client = new pg.Client({
       connectionString: addDefaultUser(config.DATABASE_URL),
       connectionTimeoutMillis: config.DATABASE_TIMEOUT_MS,
-      keepAlive: true,
+      query_timeout: config.DATABASE_TIMEOUT_MS,
     });
     client.on('notification', ({ payload = '' }) => onEvent(JSON.parse(payload) as ServerEvent));
     client.on('error', (error) => log.warn({ err: error }, 'event listener connection lost'));
@@ -50,10 +50,17 @@ export async function listenForEvents(
     }
   }
 
+  /** A listener only reads, so without a query it would never notice a connection that hangs. */
+  async function probeConnection(probedClient: pg.Client): Promise<void> {
+    if (isConnected) await probedClient.query('SELECT 1').catch(() => probedClient.end());
+  }
+
   await connectClient();
+  const probeTimer = setInterval(() => void probeConnection(client), config.DATABASE_TIMEOUT_MS);
   return {
     isConnected: () => isConnected,
     async stop() {
+      clearInterval(probeTimer);
       clearTimeout(reconnectTimer);
       client.off('end', scheduleReconnect);
       await client.end();
