@@ -8,6 +8,7 @@ import {
 import { MINUTE_MS } from '@dental-shifts/domain/duration';
 import { idSchema } from '@dental-shifts/domain/fields';
 import type { WebSocket } from '@fastify/websocket';
+import type { Actor } from '../access/actor';
 import { authenticateToken } from '../access/authenticate';
 import { isConversationVisible } from '../access/conversations';
 import type { ServerContext } from '../core/context';
@@ -25,6 +26,11 @@ function parseFrame(data: Buffer): ClientFrame | null {
   } catch {
     return null;
   }
+}
+
+async function findActiveActor(server: ServerContext, frame: ClientFrame): Promise<Actor | null> {
+  const actor = frame.type === 'authenticate' ? await authenticateToken(server, frame.token) : null;
+  return actor?.isSuspended ? null : actor;
 }
 
 async function isChannelAllowed(
@@ -62,12 +68,15 @@ export function handleSocket(server: ServerContext, index: SubscriberIndex, sock
   const isOverRateLimit = createFrameCounter();
 
   async function authenticateSocket(frame: ClientFrame): Promise<void> {
-    const actor = frame.type === 'authenticate' ? await authenticateToken(server, frame.token) : null;
-    if (!actor || actor.isSuspended) return socket.close(UNAUTHENTICATED_CLOSE_CODE);
+    const actor = await findActiveActor(server, frame);
+    if (!actor) return socket.close(UNAUTHENTICATED_CLOSE_CODE);
     clearTimeout(authenticationTimer);
     subscriber = { socket, actor, channels: new Set() };
     index.addToChannel(subscriber, getAccountChannel(actor.userId));
     if (actor.officeId) index.addToChannel(subscriber, getOfficeChannel(actor.officeId));
+
+    // A revocation that committed during the first check found no subscriber to close.
+    if (!(await findActiveActor(server, frame))) socket.close(UNAUTHENTICATED_CLOSE_CODE);
   }
 
   async function handleFrame(frame: ClientFrame): Promise<void> {
