@@ -17,12 +17,12 @@ const normalizedText = z
   .trim()
   .toLowerCase();
 
-const RATE_PATTERN =
-  /^(?:usd|us)?\s*\$?\s*(\d+(?:\.\d*|,\d{1,2})?|\.\d+)\s*(?:\$|usd|dollars?)?\s*(?:(?:\/|p\/?|per|an|a)?\s*(?:h|hr|hour|hourly)\.?)?$/;
+const PER_HOUR_SUFFIX = /\s*[/\\]?\s*(?:per|p[./]?|an?)?[\s/]*(?:h|hrs?|hour|hourly|hrly)\.?$/;
+const RATE_PATTERN = /^(?:usd|us)?\s*\$?\s*(\d+(?:\.\d*|,\d{1,2})?|\.\d+)\s*(?:\$|usd|dollars?|bucks)?$/;
 
 export const rateInput = normalizedText
   .min(1, { error: 'Enter an hourly rate.', abort: true })
-  .overwrite((text) => text.replace(/,(?=\d{3}\b)/g, ''))
+  .overwrite((text) => text.replace(PER_HOUR_SUFFIX, '').replace(/,(?=\d{3}\b)/g, ''))
   .refine((text) => !/^\$?\s*[-−–]/.test(text), { error: "The rate can't be negative.", abort: true })
   .refine((text) => !/\d\s*(?:[-–—]|to)\s*\$?\d/.test(text), { error: 'Enter one rate, not a range.', abort: true })
   .regex(RATE_PATTERN, { error: 'Enter a rate in dollars, like 55 or 52.50.', abort: true })
@@ -47,12 +47,14 @@ const DATE_FORMATS = ['M D', 'MMM D', 'D MMM']
 /** Reduces a date to space-separated numbers without leading zeros and a three-letter month. */
 function normalizeDateText(text: string): string {
   return text
+    .replace(/^exp[a-z]*(?: date| on)?[.:\s]*/, '')
     .replace(/^(20\d\d)(\d\d)(\d\d)$/, '$1 $2 $3')
     .replace(/^(\d\d)(\d\d)(\d\d|\d{4})$/, '$1 $2 $3')
+    .replace(/^([2-9])(\d\d)(20\d\d)$/, '$1 $2 $3')
     .replace(/^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*|\bof\b/g, '')
     .replace(/(\d)(?:st|nd|rd|th)\b/g, '$1')
     .replace(/([a-z])([a-z]{2})[a-z]*/g, (_, initial: string, rest: string) => ` ${initial.toUpperCase()}${rest} `)
-    .replace(/[\s,./'’\-–]+/g, ' ')
+    .replace(/[\s,./\\'‘’\-–—]+/g, ' ')
     .replace(/\b0(\d)\b/g, '$1')
     .trim();
 }
@@ -73,11 +75,20 @@ export const dateInput = normalizedText
   .transform((date) => date.format('YYYY-MM-DD'))
   .pipe(localDateSchema);
 
-const DURATION_PATTERN = /^(?:(\d*\.?\d+)\s*(?::|h|hrs?|hours?))?\s*(?:(\d+)\s*(?:m|mins?|minutes?)?)?\.?$/;
+const DURATION_PATTERN = /^(?:(\d*\.?\d+)\s*(?::|h|hrs?|hours?))?\s*(?:(\d+)\s*(?:m|mins?|minutes?)?)?$/;
+
+/** Reduces a length of time to numbers and units. */
+function normalizeDurationText(text: string): string {
+  return text
+    .replace(/^(?:no|none|no break|n\/a)$/, '')
+    .replace(/^(?:half(?: an)?|1[/⁄]2)(?=\s*h)/, '0.5')
+    .replace(/^(?:an|one)(?= h)/, '1')
+    .replace(/([a-z])(?:[.,]| and\b)/g, '$1');
+}
 
 /** A length of time, such as "45", "45 min" or "1.5 h", in minutes. Empty text is 0. */
 export const minutesInput = normalizedText
-  .overwrite((text) => text.replace(/^(?:no|none)$/, ''))
+  .overwrite(normalizeDurationText)
   .regex(DURATION_PATTERN, { error: 'Enter minutes, like 60.', abort: true })
   .transform((text) => {
     const [, hours = '0', minutes = '0'] = DURATION_PATTERN.exec(text) ?? [];
