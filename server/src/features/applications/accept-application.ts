@@ -3,18 +3,16 @@ import { lockApplications } from '../../access/locks';
 import { loadShift } from '../../access/shifts';
 import type { Transaction } from '../../core/context';
 import type { Row } from '../../core/database';
-import { describeShift } from '../../views/describe-shift';
-import { notifyUsers, selectUserIds } from '../notifications/notify';
 import { buildEndApplications } from './end-applications';
+import { notifyApplicants } from './notify-applicants';
 import { notifyOfWithdrawal } from './withdraw-application';
 
 async function declineOtherApplicants(tx: Transaction, shift: Row<'shifts'>): Promise<void> {
   const declined = await buildEndApplications(tx, 'shiftFilled').where('shiftId', '=', shift.id).execute();
-  await notifyUsers(tx, selectUserIds(declined.map(({ providerId }) => providerId)), {
+  const providerIds = declined.map(({ providerId }) => providerId);
+  await notifyApplicants(tx, shift, providerIds, {
     type: 'applicationDeclined',
     title: 'This shift went to someone else',
-    body: describeShift(shift),
-    shift,
   });
 }
 

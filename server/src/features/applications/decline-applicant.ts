@@ -2,10 +2,9 @@ import { applicationsApi } from '@dental-shifts/domain/applications/api';
 import { ApiError } from '@dental-shifts/domain/errors';
 import { lockOwnShift } from '../../access/shifts';
 import { defineRoute } from '../../core/route';
-import { describeShift } from '../../views/describe-shift';
 import { assertShiftOpen } from '../../views/shift-status';
-import { notifyUser } from '../notifications/notify';
 import { buildEndApplications } from './end-applications';
+import { notifyApplicants } from './notify-applicants';
 
 export const declineApplicant = defineRoute(
   applicationsApi.declineApplicant,
@@ -19,11 +18,9 @@ export const declineApplicant = defineRoute(
         .executeTakeFirstOrThrow(
           () => new ApiError('conflict', 'This application is no longer waiting for an answer.'),
         );
-      await notifyUser(tx, providerId, {
+      await notifyApplicants(tx, shift, [providerId], {
         type: 'applicationDeclined',
         title: 'The office declined your application',
-        body: describeShift(shift),
-        shift,
       });
     }),
 );

@@ -3,25 +3,18 @@ import { sql } from 'kysely';
 import { lockApplications } from '../../access/locks';
 import type { Transaction } from '../../core/context';
 import type { Row } from '../../core/database';
-import { describeShift } from '../../views/describe-shift';
-import { notifyUsers, selectUserIds } from '../notifications/notify';
 import { buildEndApplications } from './end-applications';
-
-async function notifyOfChange(
-  tx: Transaction,
-  shift: Row<'shifts'>,
-  applications: { providerId: string }[],
-  title: string,
-): Promise<void> {
-  const recipients = selectUserIds(applications.map(({ providerId }) => providerId));
-  await notifyUsers(tx, recipients, { type: 'shiftChanged', title, body: describeShift(shift), shift });
-}
+import { notifyApplicants } from './notify-applicants';
 
 /** After an edit that changed what the applicants agreed to. */
 export async function withdrawApplicationsAfterEdit(tx: Transaction, shift: Row<'shifts'>): Promise<void> {
   await lockApplications(tx, [shift.id]);
   const withdrawn = await buildEndApplications(tx, 'shiftChanged').where('shiftId', '=', shift.id).execute();
-  await notifyOfChange(tx, shift, withdrawn, 'A shift changed. Apply again if it still suits you');
+  const providerIds = withdrawn.map(({ providerId }) => providerId);
+  await notifyApplicants(tx, shift, providerIds, {
+    type: 'shiftChanged',
+    title: 'A shift changed. Apply again if it still suits you',
+  });
 }
 
 /** Lifts every offer below the shift's new rate. A counter that now equals the posted terms is no longer a counter. */
@@ -38,5 +31,9 @@ export async function liftApplicationRates(tx: Transaction, shift: Row<'shifts'>
     .where('rateCents', '<=', shift.rateCents)
     .returning('providerId')
     .execute();
-  await notifyOfChange(tx, shift, lifted, 'The rate went up on a shift you applied for');
+  const providerIds = lifted.map(({ providerId }) => providerId);
+  await notifyApplicants(tx, shift, providerIds, {
+    type: 'shiftChanged',
+    title: 'The rate went up on a shift you applied for',
+  });
 }

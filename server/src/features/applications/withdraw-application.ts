@@ -3,10 +3,11 @@ import { ApiError } from '@dental-shifts/domain/errors';
 import { lockProvider } from '../../access/providers';
 import { loadShift, lockShift } from '../../access/shifts';
 import type { Transaction } from '../../core/context';
-import type { Row } from '../../core/database';
+import { evaluateCondition, type Row } from '../../core/database';
 import { publishEvent } from '../../core/events';
 import { defineRoute } from '../../core/route';
 import { describeShift } from '../../views/describe-shift';
+import { isBlockedPair } from '../../views/provider-conditions';
 import { notifyOffice } from '../notifications/notify';
 import { buildEndApplications } from './end-applications';
 
@@ -15,6 +16,7 @@ export async function notifyOfWithdrawal(
   shift: Row<'shifts'>,
   provider: Row<'providers'>,
 ): Promise<void> {
+  if (await evaluateCondition(tx.db, isBlockedPair(provider.id, shift.officeId))) return;
   await notifyOffice(tx, shift.officeId, {
     type: 'applicationWithdrawn',
     title: `${provider.fullName} is no longer available`,

@@ -2,11 +2,13 @@ import { lockBooking, type LockedBooking } from '../../access/bookings';
 import type { Transaction } from '../../core/context';
 import { defineSweep } from '../../core/jobs';
 import { describeShift } from '../../views/describe-shift';
+import { isProviderReachable } from '../../views/eligibility';
 import { loadPartyNames } from '../../views/party-names';
 import { notifyOffice, notifyUser } from '../notifications/notify';
 
-/** Reminds each side that has not rated yet. */
+/** Reminds each side that has not rated yet, unless the provider is deleted or suspended, or the pair is blocked. */
 export async function remindToRate(tx: Transaction, { shift, booking }: LockedBooking): Promise<void> {
+  if (!(await isProviderReachable(tx.db, booking.providerId, booking.officeId))) return;
   const ratings = await tx.db.selectFrom('ratings').select('ratedBy').where('bookingId', '=', booking.id).execute();
   const ratedSides = ratings.map(({ ratedBy }) => ratedBy);
   const names = await loadPartyNames(tx.db, booking);
