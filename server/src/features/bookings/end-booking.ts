@@ -10,6 +10,8 @@ export function isCancellable(booking: Row<'bookings'>, now: Date): boolean {
 
 export function assertCancellable(booking: Row<'bookings'>, now: Date): void {
   if (booking.status === 'cancelled') throw new ApiError('conflict', 'This booking was already cancelled.');
+  if (booking.status === 'disputed')
+    throw new ApiError('conflict', "Support is reviewing a problem with this shift, so it can't be cancelled.");
   if (!isCancellable(booking, now)) throw new ApiError('conflict', "This shift has started, so it can't be cancelled.");
 }
 

@@ -22,12 +22,14 @@ function isWorkplaceClosed(tx: Transaction, shift: Row<'shifts'>): Promise<boole
 /** Ends a booking from the provider's side, and returns its shift to the marketplace. */
 export async function releaseBooking(tx: Transaction, { provider, shift, booking }: LockedBooking): Promise<void> {
   await markBookingCancelled(tx, booking);
-  if (await isWorkplaceClosed(tx, shift)) await cancelFilledShift(tx, shift);
-  else await reopenShift(tx, shift, provider.id);
+  // Negotiated hours can start after the posted ones have ended.
+  const canReopen = shift.endsAt > tx.now && !(await isWorkplaceClosed(tx, shift));
+  if (canReopen) await reopenShift(tx, shift, provider.id);
+  else await cancelFilledShift(tx, shift);
 
   await notifyOffice(tx, shift.officeId, {
     type: 'bookingCancelled',
-    title: `${provider.fullName} can no longer work. The shift is open again`,
+    title: `${provider.fullName} can no longer work${canReopen ? '. The shift is open again' : ''}`,
     body: describeShift(shift),
     shift,
     namedUserId: provider.id,

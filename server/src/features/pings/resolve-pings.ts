@@ -3,7 +3,7 @@ import type { Transaction } from '../../core/context';
 export async function markPingApplied(tx: Transaction, shiftId: string, providerId: string): Promise<void> {
   await tx.db
     .updateTable('pings')
-    .set({ status: 'applied' })
+    .set({ status: 'applied', isDeclined: false })
     .where('shiftId', '=', shiftId)
     .where('providerId', '=', providerId)
     .execute();
