@@ -15,10 +15,9 @@ interface GoogleEvent {
 }
 
 /** An error response in place of the call, or the call followed by a lost response. */
-export type CalendarFault = { status: number; reason: string } | 'dropResponse';
+type CalendarFault = { status: number; reason: string } | 'dropResponse';
 
 export interface GoogleCalendarStandIn {
-  eventsById: Map<string, GoogleEvent>;
   /** Each Calendar API call takes the first of these. */
   faults: CalendarFault[];
   listLiveEvents: (account?: string) => GoogleEvent[];
@@ -32,15 +31,17 @@ function createFailure(status: number, reason: string): Result {
 }
 
 export function addGoogleCalendarStandIn(http: FastifyInstance, oauth: GoogleOAuthStandIn): GoogleCalendarStandIn {
-  const eventsById = new Map<string, GoogleEvent>();
+  const events: GoogleEvent[] = [];
   const standIn: GoogleCalendarStandIn = {
-    eventsById,
     faults: [],
     listLiveEvents: (account) =>
-      [...eventsById.values()].filter(
-        (event) => event.status === 'confirmed' && (!account || event.account === account),
-      ),
+      events.filter((event) => event.status === 'confirmed' && (!account || event.account === account)),
   };
+
+  /** An id is unique only within one account's calendar. */
+  function findEvent(account: string, eventId: string | undefined): GoogleEvent | undefined {
+    return events.find((event) => event.account === account && event.id === eventId);
+  }
 
   function addRoute(
     method: HTTPMethods,
@@ -66,16 +67,16 @@ export function addGoogleCalendarStandIn(http: FastifyInstance, oauth: GoogleOAu
 
   function addEventRoute(method: HTTPMethods, handleCall: (event: GoogleEvent, request: EventRequest) => Result): void {
     addRoute(method, `${EVENTS_PATH}/:eventId`, (request, account) => {
-      const event = eventsById.get(request.params.eventId ?? '');
-      return event?.account === account ? handleCall(event, request) : createFailure(404, 'notFound');
+      const event = findEvent(account, request.params.eventId);
+      return event ? handleCall(event, request) : createFailure(404, 'notFound');
     });
   }
 
   addRoute('POST', EVENTS_PATH, ({ body }, account) => {
     if (!/^[a-v\d]{5,1024}$/.test(body.id) || !/(Z|[+-]\d\d:\d\d)$/.test(body.start.dateTime))
       return createFailure(400, 'invalid');
-    if (eventsById.has(body.id)) return createFailure(409, 'duplicate');
-    eventsById.set(body.id, { ...body, account, status: 'confirmed' });
+    if (findEvent(account, body.id)) return createFailure(409, 'duplicate');
+    events.push({ ...body, account, status: 'confirmed' });
     return [200, body];
   });
   addEventRoute('GET', (event) => [200, event]);

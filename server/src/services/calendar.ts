@@ -25,8 +25,8 @@ export interface CalendarOutcome {
 /** `eventId` is a UUID. */
 export interface Calendar {
   buildConsentUrl: (state: string) => string;
-  /** Returns the refresh token, or null when the exchange failed or the calendar scope was not granted. */
-  exchangeCode: (code: string) => Promise<string | null>;
+  /** Returns the refresh token. Throws when the exchange fails or the calendar scope was not granted. */
+  exchangeCode: (code: string) => Promise<string>;
   /** Creates the event, or updates it if it exists. */
   saveEvent: (refreshToken: string, eventId: string, event: CalendarEvent) => Promise<CalendarOutcome>;
   /** An event that is already gone counts as done. */

@@ -109,10 +109,16 @@ export function createGoogleCalendar(config: Config): Calendar | null {
     buildConsentUrl: (state) =>
       createOAuthClient().generateAuthUrl({ scope: SCOPE, state, access_type: 'offline', prompt: 'consent' }),
     async exchangeCode(code) {
-      const response = await createOAuthClient()
+      const { tokens } = await createOAuthClient()
         .getToken(code)
-        .catch(() => null);
-      return response?.tokens.scope?.split(' ').includes(SCOPE) ? (response.tokens.refresh_token ?? null) : null;
+        .catch((error: unknown) => {
+          // The SDK's error holds the request with its authorization code, so it is not attached as the cause.
+          throw new Error(`code exchange failed: ${classifyGoogleError(error).detail}`);
+        });
+      const { scope = '', refresh_token: refreshToken } = tokens;
+      if (!scope.split(' ').includes(SCOPE)) throw new Error(`calendar scope was not granted: scope=${scope}`);
+      if (!refreshToken) throw new Error('code exchange returned no refresh_token');
+      return refreshToken;
     },
     saveEvent: (refreshToken, eventId, event) =>
       callEventsApi(refreshToken, (events) => upsertEvent(events, toGoogleId(eventId), event)),

@@ -65,6 +65,16 @@ async function isStateValid({ db, now }: Reader, providerId: string, state: stri
   return stored?.stateHash === hashText(state) && stored.expiresAt > now;
 }
 
+/** Logs a failure, because its cause can be the operator's Google settings. */
+function fetchRefreshToken(context: ServerContext, code: string): Promise<string | null> {
+  return requireCalendar(context)
+    .exchangeCode(code)
+    .catch((error: unknown) => {
+      context.log.warn({ err: error }, 'calendar connection failed');
+      return null;
+    });
+}
+
 /** Adds the future bookings, and removes the events of bookings that were cancelled while disconnected. */
 async function syncAllBookings(tx: Transaction, providerId: string): Promise<void> {
   const bookings = await tx.db
@@ -87,7 +97,7 @@ export const completeCalendarConnection = defineRoute(
   async (context, { state, code }) => {
     const providerId = context.actor.userId;
     const refreshToken = (await isStateValid(context, providerId, state))
-      ? await requireCalendar(context).exchangeCode(code)
+      ? await fetchRefreshToken(context, code)
       : null;
 
     await context.transact(async (tx) => {

@@ -48,9 +48,10 @@ export async function startCalendarDisconnect(tx: Transaction, providerId: strin
     .select('id')
     .where('providerId', '=', providerId)
     .where('endsAt', '>', tx.now);
+  // The new revision stops a sync that is in flight from marking its event as synced, which would keep the event.
   await tx.db
     .updateTable('calendarEvents')
-    .set({ status: 'pending' })
+    .set((eb) => ({ status: 'pending', revision: eb('revision', '+', 1) }))
     .where('bookingId', 'in', futureBookingIds)
     .execute();
   await tx.db
