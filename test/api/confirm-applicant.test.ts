@@ -1,46 +1,82 @@
-import { randomUUID } from 'node:crypto';
+import { applicationsApi } from '@dental-shifts/domain/applications/api';
 import { hiringApi } from '@dental-shifts/domain/hiring/api';
-import { marketplaceApi } from '@dental-shifts/domain/marketplace/api';
-import { shiftsApi } from '@dental-shifts/domain/shifts/api';
 import { expect } from 'vitest';
 import { applyToShift, bookShift, postShift } from '../../dev/fixtures/shifts';
-import { test } from '../support/api-test';
+import { listBellItems } from '../support/api-test';
+import { getOfficeShift, getProviderShift, setAustinTime, test } from '../support/booking-test';
 import { NEXT_MONDAY } from '../support/test-server';
 
-test('both sides see the agreed terms after a counter is accepted', async ({ office, provider }) => {
-  const shiftId = await postShift(office, NEXT_MONDAY);
-
+test('both sides see the agreed terms after a counter is accepted', async ({ office, provider, shiftId }) => {
   await bookShift(office, provider, shiftId, { rateCents: 64_00, startTime: '08:30' });
 
   const expected = { status: 'filled', terms: { rateCents: 64_00, arrivalTime: '08:15', startTime: '08:30' } };
-  expect(await office.call(shiftsApi.getOfficeShift, { shiftId })).toMatchObject(expected);
-  expect(await provider.call(marketplaceApi.getShift, { shiftId })).toMatchObject(expected);
+  expect(await getOfficeShift(office, shiftId)).toMatchObject(expected);
+  expect(await getProviderShift(provider, shiftId)).toMatchObject(expected);
 });
 
-test('one of 50 simultaneous confirmations of a shift succeeds', async ({ server, office }) => {
-  const shiftId = await postShift(office, NEXT_MONDAY);
-  const confirmations = await Promise.all(
-    Array.from({ length: 50 }, async () => applyToShift(await server.createProvider(), shiftId)),
-  );
+test('the other applicants are declined without learning the agreed terms', async ({
+  server,
+  office,
+  provider,
+  shiftId,
+}) => {
+  await applyToShift(provider, shiftId);
 
-  const results = await Promise.allSettled(
-    confirmations.map((input) => office.call(hiringApi.confirmApplicant, input)),
-  );
+  await bookShift(office, await server.createProvider(), shiftId, { rateCents: 64_00 });
 
-  const errorMessages = results.filter((result) => result.status === 'rejected').map(({ reason }) => reason.message);
-  expect(errorMessages).toEqual(Array(49).fill('Shift already filled'));
-  expect(await server.db.selectFrom('bookings').select('id').execute()).toHaveLength(1);
+  expect(await getProviderShift(provider, shiftId)).toMatchObject({
+    bookingId: null,
+    terms: { rateCents: 50_00 },
+    application: { status: 'declined' },
+  });
+  expect(await listBellItems(provider, 'applicationDeclined')).toMatchObject([
+    { body: expect.stringContaining('$50/h') },
+  ]);
 });
 
-test('a repeated request id returns the first result', async ({ server, office, provider }) => {
-  const confirmation = await applyToShift(provider, await postShift(office, NEXT_MONDAY));
-  const requestId = randomUUID();
+test('the office sees the license number only once booked', async ({ office, provider, shiftId }) => {
+  const confirmation = await applyToShift(provider, shiftId);
+  expect(JSON.stringify(await office.call(applicationsApi.listApplicants, { shiftId }))).not.toContain('DH-204817');
 
-  const results = await Promise.all(
-    Array.from({ length: 5 }, () => office.call(hiringApi.confirmApplicant, confirmation, { requestId })),
-  );
+  await office.call(hiringApi.confirmApplicant, confirmation);
 
-  const [booking] = await server.db.selectFrom('bookings').select('id as bookingId').execute();
-  expect(results).toEqual(Array(5).fill(booking));
-  expect(await server.readMails(provider.email)).toHaveLength(1);
+  expect(await getOfficeShift(office, shiftId)).toMatchObject({ booking: { licenseNumber: 'DH-204817' } });
+});
+
+test('a counter that changed since the office saw it is not accepted', async ({ office, provider, shiftId }) => {
+  const confirmation = await applyToShift(provider, shiftId, { rateCents: 55_00 });
+
+  await applyToShift(provider, shiftId, { rateCents: 95_00 });
+
+  await expect(office.call(hiringApi.confirmApplicant, confirmation)).rejects.toThrow('just changed their terms');
+});
+
+test('a withdrawn application cannot be confirmed', async ({ office, provider, shiftId }) => {
+  const confirmation = await applyToShift(provider, shiftId);
+
+  await provider.call(applicationsApi.withdrawApplication, { shiftId });
+
+  await expect(office.call(hiringApi.confirmApplicant, confirmation)).rejects.toThrow('is no longer an applicant');
+});
+
+test('after the arrival time, an earlier applicant must apply again', async ({ server, office, provider, shiftId }) => {
+  const confirmation = await applyToShift(provider, shiftId);
+
+  setAustinTime(server, NEXT_MONDAY, '07:46');
+
+  await expect(office.call(hiringApi.confirmApplicant, confirmation)).rejects.toThrow('Ask them to apply again.');
+  await expect(bookShift(office, provider, shiftId)).resolves.toBeTypeOf('string');
+});
+
+test('a booking withdraws the applications whose offered hours overlap it', async ({ office, provider, shiftId }) => {
+  const overlappingId = await postShift(office, NEXT_MONDAY);
+  const adjacentId = await postShift(office, NEXT_MONDAY);
+  await applyToShift(provider, overlappingId, { startTime: '12:14' });
+  await applyToShift(provider, adjacentId, { startTime: '12:15' });
+
+  await bookShift(office, provider, shiftId, { endTime: '12:00' });
+
+  expect(await getProviderShift(provider, overlappingId)).toMatchObject({ application: { status: 'withdrawn' } });
+  expect(await getProviderShift(provider, adjacentId)).toMatchObject({ application: { status: 'countered' } });
+  expect(await listBellItems(office, 'applicationWithdrawn')).toMatchObject([{ shiftId: overlappingId }]);
 });

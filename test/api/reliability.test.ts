@@ -1,0 +1,36 @@
+import { bookingsApi } from '@dental-shifts/domain/bookings/api';
+import { expect } from 'vitest';
+import { bookShift, postShift } from '../../dev/fixtures/shifts';
+import { listBellItems } from '../support/api-test';
+import { cancelAsProvider, collectErrorMessages, getProfile, runSweepsAt, test } from '../support/booking-test';
+import { NEXT_MONDAY, TODAY } from '../support/test-server';
+
+test('the history lists every change with its reason, newest first', async ({
+  server,
+  office,
+  provider,
+  bookingId,
+}) => {
+  await bookShift(office, provider, await postShift(office, TODAY));
+  await cancelAsProvider(provider, bookingId);
+
+  await runSweepsAt(server, TODAY, '19:00');
+
+  const { items } = await provider.call(bookingsApi.listReliabilityChanges, {});
+  expect(items).toMatchObject([
+    { reason: 'completed', points: 2, reliabilityAfter: 92, localDate: TODAY, officeName: 'Lakeview Dental' },
+    { reason: 'cancelled', points: -10, reliabilityAfter: 90, localDate: NEXT_MONDAY },
+  ]);
+});
+
+test('staff can waive a penalty once', async ({ server: { staff }, provider, bookingId }) => {
+  await cancelAsProvider(provider, bookingId);
+  const { items } = await staff.call(bookingsApi.listProviderReliabilityChanges, { providerId: provider.id });
+  const waivePenalty = () => staff.call(bookingsApi.waivePenalty, { changeId: items[0]!.id });
+
+  const errorMessages = await collectErrorMessages([waivePenalty(), waivePenalty()]);
+
+  expect(errorMessages).toEqual(['This penalty was already waived.']);
+  expect(await getProfile(provider)).toMatchObject({ reliability: 100 });
+  expect(await listBellItems(provider, 'reliabilityChanged')).toHaveLength(1);
+});
