@@ -1,9 +1,15 @@
 import { bookingsApi } from '@dental-shifts/domain/bookings/api';
 import { expect } from 'vitest';
-import { bookShift, postShift } from '../../dev/fixtures/shifts';
 import { listBellItems } from '../support/api-test';
-import { cancelAsProvider, collectErrorMessages, getProfile, runSweepsAt, test } from '../support/booking-test';
-import { NEXT_MONDAY, TODAY } from '../support/test-server';
+import {
+  bookSeries,
+  cancelAsProvider,
+  collectErrorMessages,
+  getProfile,
+  runSweepsAt,
+  test,
+} from '../support/booking-test';
+import { NEXT_MONDAY, TODAY, TOMORROW } from '../support/test-server';
 
 test('the history lists every change with its reason, newest first', async ({
   server,
@@ -11,14 +17,16 @@ test('the history lists every change with its reason, newest first', async ({
   provider,
   bookingId,
 }) => {
-  await bookShift(office, provider, await postShift(office, TODAY));
+  await bookSeries(office, provider, [TODAY, TOMORROW, '2027-03-03']);
   await cancelAsProvider(provider, bookingId);
 
-  await runSweepsAt(server, TODAY, '19:00');
+  await runSweepsAt(server, '2027-03-03', '19:00');
 
   const { items } = await provider.call(bookingsApi.listReliabilityChanges, {});
   expect(items).toMatchObject([
-    { reason: 'completed', points: 2, reliabilityAfter: 92, localDate: TODAY, officeName: 'Lakeview Dental' },
+    { reason: 'completed', points: 2, reliabilityAfter: 96, localDate: '2027-03-03' },
+    { reason: 'completed', points: 2, reliabilityAfter: 94, localDate: TOMORROW },
+    { reason: 'completed', points: 2, reliabilityAfter: 92, localDate: TODAY },
     { reason: 'cancelled', points: -10, reliabilityAfter: 90, localDate: NEXT_MONDAY },
   ]);
 });

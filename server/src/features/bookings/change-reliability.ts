@@ -1,4 +1,5 @@
 import { addReliabilityPoints, type ReliabilityReason } from '@dental-shifts/domain/bookings/reliability';
+import { sql } from 'kysely';
 import type { LockedBooking } from '../../access/bookings';
 import type { Transaction } from '../../core/context';
 import { updateProvider } from '../providers/provider-record';
@@ -12,6 +13,8 @@ export async function changeReliability(
 ): Promise<void> {
   const reliabilityAfter = addReliabilityPoints(provider.reliability, points);
   await updateProvider(tx, provider.id, { reliability: reliabilityAfter });
+  // The history is sorted by `createdAt`, and one sweep makes several changes with the same `tx.now`.
+  const afterLastChange = sql`SELECT max(created_at) + interval '1 millisecond' FROM reliability_changes WHERE provider_id = ${provider.id}`;
   await tx.db
     .insertInto('reliabilityChanges')
     .values({
@@ -20,7 +23,7 @@ export async function changeReliability(
       reason,
       points: reliabilityAfter - provider.reliability,
       reliabilityAfter,
-      createdAt: tx.now,
+      createdAt: sql`greatest(${tx.now}, (${afterLastChange}))`,
     })
     .execute();
 }
