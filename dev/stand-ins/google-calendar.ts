@@ -14,8 +14,13 @@ interface GoogleEvent {
   end: { dateTime: string };
 }
 
-/** An error response in place of the call, or the call followed by a lost response. */
-type CalendarFault = { status: number; reason: string } | 'dropResponse';
+type CalendarFault =
+  /** An error response in place of the call. */
+  | { status: number; reason: string }
+  /** The call takes effect, and its response is lost. */
+  | 'dropResponse'
+  /** The call stays in flight until this function has finished. */
+  | (() => Promise<unknown>);
 
 export interface GoogleCalendarStandIn {
   /** Each Calendar API call takes the first of these. */
@@ -51,16 +56,17 @@ export function addGoogleCalendarStandIn(http: FastifyInstance, oauth: GoogleOAu
     http.route({
       method,
       url,
-      handler(request: EventRequest, reply) {
+      async handler(request: EventRequest, reply) {
         const account = getTokenAccount(request.headers.authorization);
         const fault =
           !account || oauth.revokedAccounts.has(account)
             ? { status: 401, reason: 'authError' }
             : standIn.faults.shift();
+        if (typeof fault === 'function') await fault();
         const [status, body] =
           typeof fault === 'object' ? createFailure(fault.status, fault.reason) : handleCall(request, account);
         if (fault === 'dropResponse') request.socket.destroy();
-        else reply.code(status).send(body);
+        return reply.code(status).send(body);
       },
     });
   }

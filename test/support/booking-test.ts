@@ -110,3 +110,9 @@ export async function collectErrorMessages(calls: Promise<unknown>[]) {
 export function pickIds(items: { id: string }[]) {
   return items.map(({ id }) => id);
 }
+
+/** The live events in the Google stand-in, after every queued sync has run. */
+export async function listCalendarEvents(server: TestServer) {
+  await server.drainJobs();
+  return server.standIns.googleCalendar.listLiveEvents();
+}
