@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import { z } from 'zod';
 import { formatHours, toClockTime, toMinutes } from '../clock-time';
-import { formatRate } from '../money';
+import { formatMoney, formatRate } from '../money';
 import { formatCount } from '../plural';
 
 export const termsSchema = z.object({
@@ -29,10 +29,15 @@ export function isSameOffer(first: Offer, second: Offer): boolean {
   );
 }
 
-/** The terms that result from accepting `offer`. Arrival keeps its lead over the start, within the same date. */
-export function applyOffer(posted: Terms, offer: Offer): Terms {
+/** Arrival keeps its lead over the start, within the same date. */
+export function moveArrivalWithStart(posted: Pick<Terms, 'arrivalTime' | 'startTime'>, startTime: string): string {
   const leadMinutes = toMinutes(posted.startTime) - toMinutes(posted.arrivalTime);
-  const arrivalTime = toClockTime(Math.max(0, toMinutes(offer.startTime) - leadMinutes));
+  return toClockTime(Math.max(0, toMinutes(startTime) - leadMinutes));
+}
+
+/** The terms that result from accepting `offer`. */
+export function applyOffer(posted: Terms, offer: Offer): Terms {
+  const arrivalTime = moveArrivalWithStart(posted, offer.startTime);
   return { ...pickOffer(offer), arrivalTime, breakMinutes: posted.breakMinutes };
 }
 
@@ -42,6 +47,11 @@ export function countPaidMinutes({ startTime, endTime, breakMinutes }: WorkingHo
 
 export function calculateTotalCents(terms: WorkingHours & Offer): number {
   return new Big(terms.rateCents).times(countPaidMinutes(terms)).div(60).round().toNumber();
+}
+
+/** "$464 a day". */
+export function formatDayTotal(terms: WorkingHours & Offer): string {
+  return `${formatMoney(calculateTotalCents(terms))} a day`;
 }
 
 /** "8 paid hours", "7.5 paid hours". */
