@@ -22,6 +22,8 @@ export type Sweep = Job<void>;
 interface EnqueueOptions {
   /** Replaces a waiting job of the same name and key. */
   key?: string;
+  /** Jobs that share a queue run one at a time. Keep the number of names small. */
+  queueName?: string;
   delayMs?: number;
 }
 
@@ -38,12 +40,13 @@ export async function enqueueJob<Payload>(
   tx: Transaction,
   job: Job<Payload>,
   payload: Payload,
-  { key, delayMs = 0 }: EnqueueOptions = {},
+  { key, queueName, delayMs = 0 }: EnqueueOptions = {},
 ): Promise<void> {
   await sql`
     SELECT graphile_worker.add_job(
       ${job.name},
       ${JSON.stringify(payload)}::json,
+      queue_name => ${queueName ?? null},
       job_key => ${key ? `${job.name}:${key}` : null},
       run_at => now() + ${delayMs} * interval '1 millisecond'
     )`.execute(tx.db);
