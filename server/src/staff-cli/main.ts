@@ -1,4 +1,6 @@
+import promptForPassword from '@inquirer/password';
 import { exitWithError } from '../core/terminal';
 import { createProgram } from './program';
 
-await createProgram().parseAsync().catch(exitWithError);
+const program = createProgram(() => promptForPassword({ message: 'Password' }));
+await program.parseAsync().catch(exitWithError);

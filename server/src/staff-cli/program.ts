@@ -11,9 +11,9 @@ import { addEndpointCommand } from './endpoint-command';
 import { addDownloadCommand, addReplyCommand } from './file-commands';
 import { addSessionCommands } from './session';
 
-export function createProgram(): Command {
+export function createProgram(readPassword: () => Promise<string>): Command {
   const program = new Command('staff').description('Run the Dental Shifts marketplace.').showHelpAfterError();
-  addSessionCommands(program);
+  addSessionCommands(program, readPassword);
 
   const licenses = program.command('licenses').description('Review licenses');
   addEndpointCommand(licenses, 'list', licensesApi.listPendingLicenses);

@@ -3,7 +3,6 @@ import { readFile, rm, writeFile } from 'node:fs/promises';
 import { homedir } from 'node:os';
 import { join } from 'node:path';
 import { authApi } from '@dental-shifts/domain/auth/api';
-import promptForPassword from '@inquirer/password';
 import { Option, type Command } from 'commander';
 import { z } from 'zod';
 import { createApiClient, type ApiClient } from '../api-client';
@@ -22,8 +21,7 @@ export async function loadClient(command: Command): Promise<ApiClient> {
   return createApiClient(serverUrl, token);
 }
 
-async function signIn(sessionPath: string, serverUrl: string, email: string): Promise<void> {
-  const password = await promptForPassword({ message: 'Password' });
+async function signIn(sessionPath: string, serverUrl: string, email: string, password: string): Promise<void> {
   const session = await createApiClient(serverUrl).call(authApi.signIn, { email, password, staySignedIn: false });
   if (session.user.kind !== 'staff') {
     await createApiClient(serverUrl, session.token).call(authApi.signOut, {});
@@ -40,7 +38,7 @@ async function signOut(program: Command): Promise<void> {
   console.log('Signed out.');
 }
 
-export function addSessionCommands(program: Command): void {
+export function addSessionCommands(program: Command, readPassword: () => Promise<string>): void {
   program.addOption(
     new Option('--session-file <path>', 'where the sign-in is kept')
       .env('STAFF_SESSION_FILE')
@@ -49,7 +47,9 @@ export function addSessionCommands(program: Command): void {
   program
     .command('sign-in <serverUrl> <email>')
     .description('Sign in. Asks for the password')
-    .action((serverUrl: string, email: string) => signIn(getSessionPath(program), new URL(serverUrl).origin, email));
+    .action(async (serverUrl: string, email: string) =>
+      signIn(getSessionPath(program), new URL(serverUrl).origin, email, await readPassword()),
+    );
   program
     .command('sign-out')
     .description('End the session')
