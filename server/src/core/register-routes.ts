@@ -110,7 +110,7 @@ export function registerRoutes(http: FastifyInstance, server: ServerContext, rou
     done();
   });
 
-  http.get('/healthz', { logLevel: 'warn' }, async () => {
+  http.get('/healthz', { logLevel: 'silent' }, async () => {
     await sql`SELECT 1`.execute(server.db);
     return { status: 'ok' };
   });
