@@ -92,20 +92,34 @@ test('disconnecting while an event is being saved leaves no event', async ({ ser
   expect(await getConnection(provider)).toBe('disconnected');
 });
 
-test.for(['first@example.com', 'second@example.com'])(
-  'after a disconnect, connecting %s restores the event',
-  async (account, { server, office, provider, shiftId }) => {
-    await connectCalendar(provider, { account: 'first@example.com' });
-    await bookShift(office, provider, shiftId);
-    await server.drainJobs();
-    await provider.call(calendarApi.disconnectCalendar, {});
-    await server.drainJobs();
+test('reconnecting while a disconnect removes the event restores it and keeps the grant', async ({
+  server,
+  office,
+  provider,
+  shiftId,
+}) => {
+  await connectCalendar(provider);
+  await bookShift(office, provider, shiftId);
+  await server.drainJobs();
+  server.standIns.googleCalendar.faults.push(() => connectCalendar(provider));
 
-    await connectCalendar(provider, { account });
+  await provider.call(calendarApi.disconnectCalendar, {});
 
-    expect(await listCalendarEvents(server)).toMatchObject([{ account }]);
-  },
-);
+  expect(await listCalendarEvents(server)).toHaveLength(1);
+  expect(server.standIns.googleOAuth.revokedAccounts).not.toContain(provider.email);
+});
+
+test('after a disconnect, another Google account gets the event', async ({ server, office, provider, shiftId }) => {
+  await connectCalendar(provider);
+  await bookShift(office, provider, shiftId);
+  await server.drainJobs();
+  await provider.call(calendarApi.disconnectCalendar, {});
+  await server.drainJobs();
+
+  await connectCalendar(provider, { account: 'second@example.com' });
+
+  expect(await listCalendarEvents(server)).toMatchObject([{ account: 'second@example.com' }]);
+});
 
 test('a grant that was revoked at Google disconnects, with one bell item', async ({ server, office, provider }) => {
   await connectCalendar(provider);

@@ -1,10 +1,12 @@
 import { calendarApi } from '@dental-shifts/domain/calendar/api';
 import { lockProvider } from '../../access/providers';
 import type { Transaction } from '../../core/context';
-import { defineJob, enqueueJob } from '../../core/jobs';
+import type { Database, Row } from '../../core/database';
+import { defineJob, enqueueJob, type JobContext } from '../../core/jobs';
 import { defineRoute } from '../../core/route';
 import { decryptText } from '../../core/secrets';
-import type { CalendarOutcome } from '../../services/calendar';
+import type { Calendar, CalendarOutcome } from '../../services/calendar';
+import { getCalendarQueueName } from './calendar-queue';
 import { findConnection } from './connections';
 
 /** Throwing makes the job run again later. */
@@ -13,26 +15,36 @@ function throwIfRetryable({ kind, detail }: CalendarOutcome): void {
     throw new Error(`Google call failed: kind=${kind} detail=${detail}`);
 }
 
+async function isDisconnecting(db: Database, providerId: string): Promise<boolean> {
+  return (await findConnection(db, providerId))?.isDisconnecting === true;
+}
+
+async function endGoogleAccess(
+  { db, config }: JobContext,
+  calendar: Calendar,
+  { providerId, encryptedRefreshToken }: Row<'calendarConnections'>,
+): Promise<void> {
+  const refreshToken = decryptText(config, encryptedRefreshToken);
+  const events = await db
+    .selectFrom('calendarEvents')
+    .select('eventId')
+    .where('providerId', '=', providerId)
+    .where('status', '<>', 'synced')
+    .execute();
+  for (const { eventId } of events) throwIfRetryable(await calendar.deleteEvent(refreshToken, eventId));
+  // Checked again, because revoking after a reconnect would end the new grant too.
+  if (await isDisconnecting(db, providerId)) throwIfRetryable(await calendar.revokeGrant(refreshToken));
+}
+
 export const removeEventsAndRevoke = defineJob<{ providerId: string }>(
   'remove-events-and-revoke',
-  async ({ db, config, services: { calendar } }, { providerId }) => {
+  async (context, { providerId }) => {
+    const { db, services } = context;
     const connection = await findConnection(db, providerId);
-    if (!calendar || !connection) return;
-    const refreshToken = decryptText(config, connection.encryptedRefreshToken);
-    // Checked before every call, because revoking after a reconnect would end the new grant too.
-    const isStillDisconnecting = async (): Promise<boolean> =>
-      (await findConnection(db, providerId))?.isDisconnecting === true;
+    if (!connection?.isDisconnecting) return;
 
-    const events = await db
-      .selectFrom('calendarEvents')
-      .select('eventId')
-      .where('providerId', '=', providerId)
-      .where('status', '<>', 'synced')
-      .execute();
-    for (const { eventId } of events) {
-      if (await isStillDisconnecting()) throwIfRetryable(await calendar.deleteEvent(refreshToken, eventId));
-    }
-    if (await isStillDisconnecting()) throwIfRetryable(await calendar.revokeGrant(refreshToken));
+    // The stored token is deleted also when the operator has since removed the Google settings.
+    if (services.calendar) await endGoogleAccess(context, services.calendar, connection);
     await db
       .deleteFrom('calendarConnections')
       .where('providerId', '=', providerId)
@@ -59,7 +71,8 @@ export async function startCalendarDisconnect(tx: Transaction, providerId: strin
     .set({ isDisconnecting: true })
     .where('providerId', '=', providerId)
     .execute();
-  await enqueueJob(tx, removeEventsAndRevoke, { providerId }, { key: providerId });
+  const queueName = getCalendarQueueName(providerId);
+  await enqueueJob(tx, removeEventsAndRevoke, { providerId }, { key: providerId, queueName });
 }
 
 export const disconnectCalendar = defineRoute(calendarApi.disconnectCalendar, ({ actor, transact }) =>

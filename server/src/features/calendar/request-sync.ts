@@ -1,8 +1,7 @@
 import type { Transaction } from '../../core/context';
 import type { Row } from '../../core/database';
-import { enqueueJob } from '../../core/jobs';
 import { findConnection } from './connections';
-import { syncCalendarEvent } from './sync-event';
+import { scheduleSyncAttempt } from './sync-event';
 
 /**
  * Asks for Google Calendar to match the booking after the transaction commits, so a calendar fault cannot undo it.
@@ -25,5 +24,5 @@ export async function requestCalendarSync(
     .values({ bookingId, providerId })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
-  await enqueueJob(tx, syncCalendarEvent, { bookingId, retryCount: 0, throttleCount: 0 }, { key: bookingId });
+  await scheduleSyncAttempt(tx, { bookingId, providerId, retryCount: 0, throttleCount: 0 });
 }

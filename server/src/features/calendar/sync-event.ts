@@ -10,6 +10,7 @@ import { decryptText } from '../../core/secrets';
 import type { Calendar, CalendarOutcome } from '../../services/calendar';
 import { notifyUser } from '../notifications/notify';
 import { buildBookingEvent } from './booking-event';
+import { getCalendarQueueName } from './calendar-queue';
 import { findConnection } from './connections';
 
 const MAX_RETRY_COUNT = 3;
@@ -17,6 +18,7 @@ const MAX_BACKOFF_MS = 10 * MINUTE_MS;
 
 interface SyncAttempt {
   bookingId: string;
+  providerId: string;
   retryCount: number;
   /** Throttling backs off without using up the retries. */
   throttleCount: number;
@@ -35,11 +37,12 @@ async function matchEventToBooking(
   return calendar.saveEvent(refreshToken, event.eventId, await buildBookingEvent(db, booking));
 }
 
-function scheduleAttempt(tx: Transaction, attempt: SyncAttempt): Promise<void> {
+export function scheduleSyncAttempt(tx: Transaction, attempt: SyncAttempt): Promise<void> {
   const failureCount = attempt.retryCount + attempt.throttleCount;
   const delayMs =
     failureCount === 0 ? 0 : Math.min(MAX_BACKOFF_MS, (2 ** (failureCount - 1) + Math.random()) * SECOND_MS);
-  return enqueueJob(tx, syncCalendarEvent, attempt, { key: attempt.bookingId, delayMs });
+  const queueName = getCalendarQueueName(attempt.providerId);
+  return enqueueJob(tx, syncCalendarEvent, attempt, { key: attempt.bookingId, queueName, delayMs });
 }
 
 /** One bell item covers every booking that fails before the provider retries. */
@@ -80,12 +83,12 @@ async function recordOutcome(
       return update.set({ status: 'synced' }).execute();
     case 'idTaken':
       await update.set({ eventId: randomUUID(), revision: event.revision + 1 }).execute();
-      return scheduleAttempt(tx, attempt);
+      return scheduleSyncAttempt(tx, attempt);
     case 'throttled':
-      return scheduleAttempt(tx, { ...attempt, throttleCount: attempt.throttleCount + 1 });
+      return scheduleSyncAttempt(tx, { ...attempt, throttleCount: attempt.throttleCount + 1 });
     case 'transientFailure':
       return attempt.retryCount < MAX_RETRY_COUNT
-        ? scheduleAttempt(tx, { ...attempt, retryCount: attempt.retryCount + 1 })
+        ? scheduleSyncAttempt(tx, { ...attempt, retryCount: attempt.retryCount + 1 })
         : markSyncFailed(tx, event);
     case 'permanentFailure':
       return markSyncFailed(tx, event);
@@ -96,31 +99,31 @@ async function recordOutcome(
 
 export const syncCalendarEvent: Job<SyncAttempt> = defineJob('sync-calendar-event', async (context, attempt) => {
   const { db, services, log } = context;
-  const { bookingId } = attempt;
+  const { bookingId, providerId } = attempt;
   const event = await db
     .selectFrom('calendarEvents')
     .selectAll()
     .where('bookingId', '=', bookingId)
     .executeTakeFirstOrThrow();
-  const connection = await findConnection(db, event.providerId);
+  const connection = await findConnection(db, providerId);
   if (!services.calendar || !connection || connection.isDisconnecting) return;
 
   const outcome = await matchEventToBooking(context, services.calendar, connection, event);
   if (outcome.kind !== 'done') log.warn({ bookingId, outcome }, 'calendar sync did not succeed');
 
   await context.transact(async (tx) => {
-    await lockProvider(tx, event.providerId);
+    await lockProvider(tx, providerId);
     const { revision } = await tx.db
       .selectFrom('calendarEvents')
       .select('revision')
       .where('bookingId', '=', bookingId)
       .executeTakeFirstOrThrow();
-    const currentConnection = await findConnection(tx.db, event.providerId);
-    // If the booking or the grant changed during the call, this call may have undone a newer job's work.
+    const currentConnection = await findConnection(tx.db, providerId);
+    // If the booking or the grant changed during the call, `outcome` no longer describes the event's state.
     const isOutdated =
       revision !== event.revision || currentConnection?.encryptedRefreshToken !== connection.encryptedRefreshToken;
     await (isOutdated
-      ? scheduleAttempt(tx, { bookingId, retryCount: 0, throttleCount: 0 })
+      ? scheduleSyncAttempt(tx, { ...attempt, retryCount: 0, throttleCount: 0 })
       : recordOutcome(tx, attempt, event, outcome));
   });
 });
