@@ -37,14 +37,10 @@ export async function releaseBooking(tx: Transaction, { provider, shift, booking
 }
 
 /**
- * Releases, with no penalty, the provider's bookings that have not started and that `shouldRelease` selects.
- * The caller holds the provider's lock. This also locks the provider's unanswered applications.
+ * Locks the shifts of the provider's bookings that have not started, and the provider's unanswered applications.
+ * The caller holds the provider's lock.
  */
-export async function releaseFutureBookings(
-  tx: Transaction,
-  providerId: string,
-  shouldRelease: (shift: Row<'shifts'>) => Promise<boolean> | boolean = () => true,
-): Promise<void> {
+export async function lockFutureBookings(tx: Transaction, providerId: string): Promise<Row<'bookings'>[]> {
   const bookings = await tx.db
     .selectFrom('bookings')
     .selectAll()
@@ -56,9 +52,20 @@ export async function releaseFutureBookings(
   const shiftIds = bookings.map(({ shiftId }) => shiftId);
   await lockShifts(tx, shiftIds);
   await lockApplications(tx, shiftIds, providerId);
+  return bookings;
+}
 
-  for (const unlockedBooking of bookings) {
-    const locked = await lockBooking(tx, unlockedBooking);
+/**
+ * Releases, with no penalty, the provider's bookings that have not started and that `shouldRelease` selects.
+ * The caller holds the provider's lock. This also locks the provider's unanswered applications.
+ */
+export async function releaseFutureBookings(
+  tx: Transaction,
+  providerId: string,
+  shouldRelease: (shift: Row<'shifts'>) => Promise<boolean> | boolean = () => true,
+): Promise<void> {
+  for (const futureBooking of await lockFutureBookings(tx, providerId)) {
+    const locked = await lockBooking(tx, futureBooking);
     const { shift, booking } = locked;
     if (!isCancellable(booking, tx.now) || !(await shouldRelease(shift))) continue;
     await releaseBooking(tx, locked);
