@@ -1,0 +1,67 @@
+import { authApi } from '@dental-shifts/domain/auth/api';
+import type { ReactNode } from 'react';
+import type { ScreenProps } from '../../core/navigation';
+import { saveSession } from '../../core/session';
+import { useCommand } from '../../core/use-command';
+import { Button } from '../../ui/button';
+import { SubmitButton } from '../../ui/form/submit-button';
+import { EmailField } from '../../ui/form/text-field';
+import { useSchemaForm } from '../../ui/form/use-schema-form';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { SupportLink } from '../support/support-link';
+import { CodeField, ResendCodeButton } from './code-entry';
+import { LegalLinks } from './legal-links';
+import { NewPasswordField } from './new-password-field';
+import { usePendingSignUp, type PendingSignUp } from './use-pending-sign-up';
+
+function CodeStep({ challengeId, email, onEnd }: PendingSignUp & { onEnd: () => Promise<void> }): ReactNode {
+  const verify = useCommand(authApi.verifySignUp, {
+    onSuccess: (session) => Promise.all([saveSession({ ...session, isPersistent: true }), onEnd()]),
+  });
+  const form = useSchemaForm({
+    defaultValues: { challengeId, code: '' },
+    schema: authApi.verifySignUp.input,
+    onSubmit: verify.submit,
+  });
+  return (
+    <>
+      <Text variant="title">Check your email</Text>
+      <Text color="muted">
+        We sent a code to <Text isStrong>{email}</Text>.
+      </Text>
+      <CodeField form={form} name="code" />
+      <SubmitButton form={form} label="Verify" />
+      <ResendCodeButton challengeId={challengeId} onResent={form.reset} />
+      <Button variant="link" label="Change email" onPress={() => void onEnd()} />
+    </>
+  );
+}
+
+export function SignUpScreen({ route }: ScreenProps<'SignUp'>): ReactNode {
+  const kind = route.params.side === 'office' ? 'officeOwner' : 'provider';
+  const [pending, savePending] = usePendingSignUp(kind);
+  const signUp = useCommand(authApi.signUp, {
+    onSuccess: ({ challengeId }, { email }) => savePending({ challengeId, email }),
+  });
+  const form = useSchemaForm({
+    defaultValues: { kind, email: '', password: '' },
+    schema: authApi.signUp.input,
+    onSubmit: signUp.submit,
+  });
+  return (
+    <Screen title="Create your account" width="form" headerActions={<SupportLink />}>
+      {pending ? (
+        <CodeStep {...pending} onEnd={() => savePending(null)} />
+      ) : (
+        <>
+          <Text variant="title">{kind === 'provider' ? 'Find shifts near you' : 'Keep every chair filled'}</Text>
+          <EmailField form={form} name="email" label="Email" />
+          <NewPasswordField form={form} name="password" label="Password" />
+          <SubmitButton form={form} label="Create account" />
+          <LegalLinks />
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import { bookingsApi } from '@dental-shifts/domain/bookings/api';
+import type { ReactNode } from 'react';
+import { useApiQuery } from '../../core/queries';
+import { Button } from '../../ui/button';
+import { Notice } from '../../ui/notice';
+import { useDisclosure } from '../../ui/use-disclosure';
+import { RatingCard } from '../ratings/rating-card';
+import { ReportProblemSheet } from './report-problem-sheet';
+
+interface BookingPanelProps {
+  bookingId: string;
+  counterpartName: string;
+  /** Shown once this side has given five stars. */
+  afterTopRating?: ReactNode;
+  /** Offered once a no-show has been reported. */
+  noShowAction?: ReactNode;
+}
+
+/** What either side can do from arrival on: report a problem, then rate. */
+export function BookingPanel({
+  bookingId,
+  counterpartName,
+  afterTopRating,
+  noShowAction,
+}: BookingPanelProps): ReactNode {
+  const problemSheet = useDisclosure();
+  // Polled, because the actions change with time alone.
+  const booking = useApiQuery(bookingsApi.getBooking, { bookingId }, { isPolled: true }).data;
+  if (!booking) return null;
+  return (
+    <>
+      {booking.status === 'disputed' && (
+        <Notice tone="warning" action={booking.isNoShowReported && noShowAction}>
+          A problem was reported. The shift is on hold until Support has reviewed it.
+        </Notice>
+      )}
+      {booking.status === 'completed' && (
+        <RatingCard booking={booking} counterpartName={counterpartName} afterTopRating={afterTopRating} />
+      )}
+      {booking.actions.includes('reportProblem') && (
+        <Button variant="secondary" icon="flag" label="Report a problem" onPress={problemSheet.open} />
+      )}
+      {problemSheet.isOpen && <ReportProblemSheet bookingId={bookingId} onClose={problemSheet.close} />}
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import { calendarApi } from '@dental-shifts/domain/calendar/api';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { fetchApi } from '../../core/api';
+import { useApiQuery } from '../../core/queries';
+import { showErrorToast } from '../../core/toasts';
+import { saveFile } from '../../platform/save-file';
+import { Button } from '../../ui/button';
+import { Notice } from '../../ui/notice';
+import { Sheet } from '../../ui/sheet';
+import { Hint } from '../../ui/text';
+import { useDisclosure } from '../../ui/use-disclosure';
+import { SyncFailedNotice } from './sync-failed-notice';
+import { useConnectCalendar } from './use-connect-calendar';
+
+export function AddToCalendarButton({ bookingId }: { bookingId: string }): ReactNode {
+  const sheet = useDisclosure();
+  const connection = useApiQuery(calendarApi.getCalendarStatus, {}).data?.connection;
+  const google = useConnectCalendar(sheet.close);
+  const download = useMutation({
+    mutationFn: async () =>
+      saveFile('dental-shift.ics', await fetchApi(calendarApi.downloadCalendarFile, { bookingId })),
+    onSuccess: sheet.close,
+    onError: showErrorToast,
+  });
+  return (
+    <>
+      <Button
+        variant="secondary"
+        label="Add to calendar"
+        onPress={sheet.open}
+        style={{ flexGrow: 1, paddingHorizontal: 10 }}
+      />
+      {sheet.isOpen && (
+        <Sheet title="Add to calendar" onClose={sheet.close}>
+          <SyncFailedNotice bookingId={bookingId} />
+          {connection === 'connected' && (
+            <Notice icon="check">Google Calendar is connected, so your confirmed shifts are added for you.</Notice>
+          )}
+          {connection === 'disconnected' && (
+            <Button icon="calendarAdd" label="Connect Google Calendar" command={google} onPress={google.connect} />
+          )}
+          {connection === 'unavailable' && <Hint>Google Calendar is unavailable.</Hint>}
+          <Button
+            variant="secondary"
+            icon="file"
+            label="Apple or Outlook (.ics file)"
+            command={download}
+            onPress={download.mutate}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,23 @@
+import { licensesApi } from '@dental-shifts/domain/licenses/api';
+import type { ReactNode } from 'react';
+import { useAppNavigation } from '../../core/navigation';
+import { useApiQuery } from '../../core/queries';
+import { Button } from '../../ui/button';
+import { Notice } from '../../ui/notice';
+
+/** Tells a provider with no verified license why they cannot apply yet. */
+export function VerificationNotice(): ReactNode {
+  const navigation = useAppNavigation();
+  const statuses = useApiQuery(licensesApi.listCredentials, {}).data?.licenses.map(({ status }) => status);
+  if (!statuses || statuses.includes('verified')) return null;
+  if (statuses.includes('pending'))
+    return <Notice icon="clock">We are reviewing your license. You can apply once it is verified.</Notice>;
+  return (
+    <Notice
+      tone="warning"
+      action={<Button variant="link" isCompact label="Review" onPress={() => navigation.navigate('Credentials')} />}
+    >
+      Your license needs attention.
+    </Notice>
+  );
+}

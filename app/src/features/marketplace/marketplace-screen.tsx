@@ -1,0 +1,97 @@
+import { findRelativeDayName } from '@dental-shifts/domain/instant';
+import { addDays, formatDate, getWeekday } from '@dental-shifts/domain/local-date';
+import { marketplaceApi, type Listing } from '@dental-shifts/domain/marketplace/api';
+import { formatCount } from '@dental-shifts/domain/plural';
+import { providersApi } from '@dental-shifts/domain/providers/api';
+import { ROLE_LABELS, type Role } from '@dental-shifts/domain/roles';
+import { useState, type ReactNode } from 'react';
+import { useApiQuery, usePagedQuery } from '../../core/queries';
+import { Badge } from '../../ui/badge';
+import { Chip, toOptions } from '../../ui/chip';
+import { Row } from '../../ui/layout';
+import { MenuChip } from '../../ui/menu-chip';
+import { PagedList } from '../../ui/paged-list';
+import { ListScreen } from '../../ui/screen';
+import { SectionTitle } from '../../ui/text';
+import { useDisclosure } from '../../ui/use-disclosure';
+import { DistanceSheet } from '../distance/distance-sheet';
+import { useSearchOrigin } from '../distance/use-search-origin';
+import { VerificationNotice } from '../licenses/verification-notice';
+import { BellButton } from '../notifications/bell-button';
+import { ProviderShiftCard } from '../shift-cards/provider-shift-card';
+import { DateFilter, type DateRange } from './date-filter';
+
+function getMonday(date: string): string {
+  return addDays(date, -((getWeekday(date) + 6) % 7));
+}
+
+function getSectionTitle({ localDate, today }: Listing): string {
+  const dayName = findRelativeDayName(localDate, today);
+  if (dayName) return `${dayName}, ${formatDate(localDate, 'monthDay')}`;
+
+  const monday = getMonday(localDate);
+  if (monday === getMonday(today)) return 'Later this week';
+  return `${monday === addDays(getMonday(today), 7) ? 'Next week, from' : 'Week of'} ${formatDate(monday, 'monthDay')}`;
+}
+
+function renderListing(listing: Listing, previous: Listing | undefined): ReactNode {
+  const sectionTitle = getSectionTitle(listing);
+  return (
+    <>
+      {(!previous || getSectionTitle(previous) !== sectionTitle) && <SectionTitle>{sectionTitle}</SectionTitle>}
+      <ProviderShiftCard shift={listing}>
+        {listing.isNegotiable && <Badge label="Negotiable" />}
+        {listing.laterDateCount > 0 && (
+          <Badge tone="accent" icon="repeat" label={formatCount(listing.laterDateCount, 'more date')} />
+        )}
+      </ProviderShiftCard>
+    </>
+  );
+}
+
+export function MarketplaceScreen(): ReactNode {
+  const [dateRange, setDateRange] = useState<DateRange | null>(null);
+  const [role, setRole] = useState<Role>();
+  const distanceSheet = useDisclosure();
+  const profile = useApiQuery(providersApi.getProfile, {}).data;
+  // The server fills in the profile's role and commute, so the search need not wait for the profile.
+  const query = usePagedQuery(marketplaceApi.searchShifts, { role, ...dateRange, ...useSearchOrigin().coordinates });
+
+  return (
+    <ListScreen isRoot title="Marketplace" headerActions={<BellButton />}>
+      <Row isWrapping>
+        <DateFilter range={dateRange} onChange={setDateRange} />
+        {profile && (
+          <Chip
+            isActive
+            icon="pin"
+            aria-label={`Distance: ${profile.commuteMiles} mi`}
+            label={`${profile.commuteMiles} mi`}
+            onPress={distanceSheet.open}
+          />
+        )}
+        {profile && (
+          <MenuChip
+            isActive
+            title="Role"
+            options={toOptions(ROLE_LABELS)}
+            selected={role ?? profile.role}
+            onSelect={setRole}
+          />
+        )}
+      </Row>
+      <VerificationNotice />
+      <PagedList
+        query={query}
+        getKey={({ id }) => id}
+        renderItem={renderListing}
+        empty={{
+          icon: 'search',
+          title: 'No shifts match — widen your distance.',
+          action: { label: 'Change distance', onPress: distanceSheet.open },
+        }}
+      />
+      {distanceSheet.isOpen && <DistanceSheet onClose={distanceSheet.close} />}
+    </ListScreen>
+  );
+}

@@ -1,0 +1,75 @@
+import { marketplaceApi, type ProviderShiftDetail } from '@dental-shifts/domain/marketplace/api';
+import { ROLE_LABELS } from '@dental-shifts/domain/roles';
+import type { ReactNode } from 'react';
+import { useAppNavigation, type ScreenProps } from '../../core/navigation';
+import { useApiQuery } from '../../core/queries';
+import { Badge } from '../../ui/badge';
+import { ListCard, ListRow } from '../../ui/list-row';
+import { QueryView } from '../../ui/query-view';
+import { Screen } from '../../ui/screen';
+import { BookingPanel } from '../bookings/booking-panel';
+import { SyncFailedNotice } from '../calendar/sync-failed-notice';
+import { useSearchOrigin } from '../distance/use-search-origin';
+import { ModerationMenu } from '../moderation/moderation-menu';
+import { NotesCard } from '../shift-cards/notes-card';
+import { ProviderShiftBadges } from '../shift-cards/shift-badges';
+import { ShiftHeading } from '../shift-cards/shift-heading';
+import { TermsCard } from '../shift-cards/terms-card';
+import { OfficeCard } from './office-card';
+import { ShiftActions } from './shift-actions';
+import { StandingNotice } from './standing-notice';
+
+function ShiftDetails({ shift }: { shift: ProviderShiftDetail }): ReactNode {
+  const navigation = useAppNavigation();
+  const { seriesId, bookingId, branch } = shift;
+  return (
+    <>
+      <ShiftHeading shift={shift}>
+        <ProviderShiftBadges shift={shift} />
+        {shift.status === 'open' && shift.isNegotiable && <Badge tone="accent" label="Negotiable" />}
+      </ShiftHeading>
+      {bookingId ? <SyncFailedNotice bookingId={bookingId} /> : <StandingNotice shift={shift} />}
+      {bookingId ? <BookingPanel bookingId={bookingId} counterpartName={shift.officeName} /> : null}
+      {seriesId ? (
+        <ListCard>
+          <ListRow
+            icon="repeat"
+            color="accent"
+            label="See all dates"
+            detail="This shift is part of a series"
+            onPress={() => navigation.navigate('Series', { seriesId })}
+          />
+        </ListCard>
+      ) : null}
+      <TermsCard shift={shift} recareMinutes={shift.recareMinutes} />
+      <OfficeCard shift={shift} />
+      <NotesCard
+        notesByLabel={{
+          'Notes from the office': shift.notes,
+          'Practice software': branch.software.join(', '),
+          Parking: branch.parkingNotes,
+          'What to wear': branch.dressNotes,
+        }}
+      />
+    </>
+  );
+}
+
+export function ShiftDetailScreen({ route }: ScreenProps<'Shift'>): ReactNode {
+  const query = useApiQuery(
+    marketplaceApi.getShift,
+    { shiftId: route.params.shiftId },
+    { unkeyedInput: useSearchOrigin().coordinates },
+  );
+  const shift = query.data;
+  const hasActions = shift && (shift.status === 'open' || shift.conversationId !== null);
+  return (
+    <Screen
+      title={shift ? `${ROLE_LABELS[shift.role]} shift` : 'Shift'}
+      headerActions={shift && <ModerationMenu counterpartId={shift.officeId} name={shift.officeName} />}
+      footer={hasActions && <ShiftActions shift={shift} />}
+    >
+      <QueryView query={query}>{(loaded) => <ShiftDetails shift={loaded} />}</QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,33 @@
+import { getWeekday } from '@dental-shifts/domain/local-date';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { ChipGroup } from '../../ui/chip';
+import { WEEKDAY_OPTIONS } from '../../ui/form/choice-fields';
+
+interface WeekdayShortcutsProps {
+  dates: { shiftId: string; localDate: string }[];
+  selectedIds: string[];
+  onChange: (selectedIds: string[]) => void;
+}
+
+/** Selects or clears every date of one weekday. */
+export function WeekdayShortcuts({ dates, selectedIds, onChange }: WeekdayShortcutsProps): ReactNode {
+  const listIdsOn = (weekday: number): string[] =>
+    dates.filter(({ localDate }) => getWeekday(localDate) === weekday).map(({ shiftId }) => shiftId);
+  const options = WEEKDAY_OPTIONS.filter(({ value }) => listIdsOn(value).length > 0);
+  const selectedWeekdays = options
+    .map(({ value }) => value)
+    .filter((weekday) => listIdsOn(weekday).every((id) => selectedIds.includes(id)));
+
+  function toggleWeekday(weekday: number): void {
+    const weekdayIds = listIdsOn(weekday);
+    const otherIds = selectedIds.filter((id) => !weekdayIds.includes(id));
+    onChange(selectedWeekdays.includes(weekday) ? otherIds : [...otherIds, ...weekdayIds]);
+  }
+
+  return (
+    <View style={{ flexShrink: 1 }}>
+      <ChipGroup label="Weekdays" options={options} selected={selectedWeekdays} onPress={toggleWeekday} />
+    </View>
+  );
+}

@@ -1,0 +1,36 @@
+import { formatTime } from '@dental-shifts/domain/clock-time';
+import { moveArrivalWithStart } from '@dental-shifts/domain/shifts/terms';
+import { timeInput } from '@dental-shifts/domain/typed-input';
+import { useRef, type ReactNode } from 'react';
+import { FieldRow, TimeField, anchorToStart } from '../../ui/form/typed-fields';
+import type { Form } from '../../ui/form/use-schema-form';
+import type { PostingValues } from './posting-values';
+
+/** Start, end and arrival. Until the user edits the arrival, it keeps its lead when the start moves. */
+export function HoursFields({ form }: { form: Form<PostingValues> }): ReactNode {
+  const lead = useRef<{ startTime: string; arrivalTime: string } | 'edited'>(null);
+  const { startTime: startText, arrivalTime: arrivalText } = form.values;
+
+  function moveArrival(nextStartText: string): void {
+    const [startTime, arrivalTime, nextStartTime] = [startText, arrivalText, nextStartText].map(
+      (text) => timeInput.safeParse(text).data,
+    );
+    if (startTime && arrivalTime) lead.current ??= { startTime, arrivalTime };
+    if (nextStartTime && lead.current && lead.current !== 'edited')
+      form.setValues({ arrivalTime: formatTime(moveArrivalWithStart(lead.current, nextStartTime)) });
+  }
+
+  return (
+    <FieldRow>
+      <TimeField form={form} name="startTime" label="Start" onEdit={moveArrival} />
+      <TimeField form={form} name="endTime" label="End" anchor={anchorToStart('after', startText)} />
+      <TimeField
+        form={form}
+        name="arrivalTime"
+        label="Arrival"
+        anchor={anchorToStart('before', startText)}
+        onEdit={() => (lead.current = 'edited')}
+      />
+    </FieldRow>
+  );
+}

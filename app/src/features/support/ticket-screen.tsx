@@ -1,0 +1,91 @@
+import { formatInstant } from '@dental-shifts/domain/instant';
+import { MAX_SCREENSHOT_COUNT, supportApi, type TicketMessage } from '@dental-shifts/domain/support/api';
+import type { ReactNode } from 'react';
+import type { ScreenProps } from '../../core/navigation';
+import { useApiQuery } from '../../core/queries';
+import { useCommand } from '../../core/use-command';
+import { DiscardGuard } from '../../ui/form/form-screen';
+import { SubmitButton } from '../../ui/form/submit-button';
+import { TextField } from '../../ui/form/text-field';
+import { useSchemaForm } from '../../ui/form/use-schema-form';
+import { Card, Row } from '../../ui/layout';
+import { QueryView } from '../../ui/query-view';
+import { Screen } from '../../ui/screen';
+import { Heading, Hint, Text } from '../../ui/text';
+import { PrivateImage } from '../uploads/private-image';
+import { UploadsField } from '../uploads/uploads-field';
+import { TicketStatusBadge } from './ticket-status-badge';
+
+function MessageCard({ isFromStaff, body, uploadIds, sentAt }: TicketMessage): ReactNode {
+  return (
+    <Card gap={8}>
+      <Row isSpread>
+        <Text variant="small" color={isFromStaff ? 'accent' : 'text'} isStrong>
+          {isFromStaff ? 'Dental Shifts Support' : 'You'}
+        </Text>
+        <Hint>{formatInstant(sentAt)}</Hint>
+      </Row>
+      <Text selectable>{body}</Text>
+      {uploadIds.length > 0 && (
+        <Row isWrapping>
+          {uploadIds.map((uploadId, index) => (
+            <PrivateImage key={uploadId} uploadId={uploadId} label={`screenshot ${index + 1}`} />
+          ))}
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+function ReplyForm({ ticketId, isResolved }: { ticketId: string; isResolved: boolean }): ReactNode {
+  const reply = useCommand(supportApi.replyToTicket, { successMessage: 'Reply sent' });
+  const form = useSchemaForm({
+    defaultValues: { ticketId, body: '', uploadIds: [] as string[] },
+    schema: supportApi.replyToTicket.input,
+    onSubmit: reply.submit,
+    resetsOnSuccess: true,
+  });
+  return (
+    <>
+      <TextField
+        form={form}
+        name="body"
+        label="Reply"
+        multiline
+        hint={isResolved ? 'Replying reopens this request.' : undefined}
+      />
+      <UploadsField
+        form={form}
+        name="uploadIds"
+        label="Screenshots"
+        kind="screenshots"
+        maxCount={MAX_SCREENSHOT_COUNT}
+      />
+      <SubmitButton form={form} label="Send reply" />
+      <DiscardGuard isActive={form.hasUnsavedChanges} />
+    </>
+  );
+}
+
+export function TicketScreen({ route: { params } }: ScreenProps<'Ticket'>): ReactNode {
+  // Guests, and users who are suspended or still signing up, have no socket to tell them of a reply.
+  const query = useApiQuery(supportApi.getTicket, { ticketId: params.ticketId }, { isPolled: true });
+  return (
+    <Screen title="Support request">
+      <QueryView query={query}>
+        {({ id, subject, status, messages }) => (
+          <>
+            <Row isSpread>
+              <Heading variant="heading">{subject}</Heading>
+              <TicketStatusBadge status={status} />
+            </Row>
+            {messages.map((message, index) => (
+              <MessageCard key={index} {...message} />
+            ))}
+            <ReplyForm ticketId={id} isResolved={status === 'resolved'} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

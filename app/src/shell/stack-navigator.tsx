@@ -1,0 +1,44 @@
+import { DarkTheme, DefaultTheme, NavigationContainer, type ParamListBase, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState, type ComponentProps, type ComponentType, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import { useColors } from '../ui/theme';
+import { createLinking, takeDeferredState } from './links';
+import type { ScreenTable, Tab } from './screen-table';
+
+const Stack = createNativeStackNavigator<ParamListBase>();
+
+interface StackNavigatorProps {
+  screens: ScreenTable;
+  tabs?: Tab[];
+  layout?: ComponentProps<typeof Stack.Navigator>['layout'];
+}
+
+function useNavigationTheme(): Theme {
+  const baseTheme = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  return { ...baseTheme, colors: { ...baseTheme.colors, background: useColors().canvas } };
+}
+
+function formatDocumentTitle(options?: { title?: string }): string {
+  return [...new Set([options?.title, 'Dental Shifts'])].filter(Boolean).join(' · ');
+}
+
+/** `screens` and `tabs` are read once. Change the `key` to change them. */
+export function StackNavigator({ screens, tabs = [], layout }: StackNavigatorProps): ReactNode {
+  const [linking] = useState(() => createLinking(screens, tabs));
+  const [initialState] = useState(() => (tabs.length > 0 ? takeDeferredState(linking) : undefined));
+  return (
+    <NavigationContainer
+      linking={linking}
+      initialState={initialState}
+      theme={useNavigationTheme()}
+      documentTitle={{ formatter: formatDocumentTitle }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }} layout={layout}>
+        {Object.entries(screens).map(([name, [, component]]) => (
+          <Stack.Screen key={name} name={name} component={component as ComponentType<object>} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

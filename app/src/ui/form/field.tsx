@@ -1,0 +1,76 @@
+import { useField } from '@tanstack/react-form';
+import { useEffect, useId, useRef, type ReactNode, type RefObject } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { Stack } from '../layout';
+import { Hint, Text } from '../text';
+import type { FieldName, Form } from './use-schema-form';
+
+export interface FieldProps<Values, Value> {
+  form: Form<Values>;
+  name: FieldName<Values, Value>;
+  label: string;
+  hint?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+interface FormField<Value> {
+  value: Value;
+  /** The value at this moment, for a callback that outlives a render. */
+  readValue: () => Value;
+  setValue: (value: Value) => void;
+  markBlurred: () => void;
+  error: string | undefined;
+  /** The id of the error or hint below the control. */
+  messageId: string;
+}
+
+/** Connects a control to its form. The control takes the ref, so that a failed submission can focus it. */
+export function useFormField<Values, Value, Control extends { focus: () => void }>({
+  form,
+  name,
+}: Pick<FieldProps<Values, Value>, 'form' | 'name'>): [FormField<Value>, RefObject<Control | null>] {
+  const { api, getError, focusByName } = form.internals;
+  const field = useField({ form: api, name: name as string });
+  const controlRef = useRef<Control>(null);
+
+  useEffect(() => {
+    focusByName.set(name, () => controlRef.current?.focus());
+    return () => void focusByName.delete(name);
+  }, [focusByName, name]);
+
+  const setValue = (value: Value): void => form.setValues({ [name]: value } as Partial<Values>);
+  return [
+    {
+      value: form.values[name] as Value,
+      readValue: () => api.getFieldValue(name) as Value,
+      setValue,
+      markBlurred: field.handleBlur,
+      error: getError(name),
+      messageId: useId(),
+    },
+    controlRef,
+  ];
+}
+
+interface FieldFrameProps extends Pick<FieldProps<never, never>, 'label' | 'hint' | 'style'> {
+  field: { error: string | undefined; messageId: string };
+  children: ReactNode;
+}
+
+/** The label above a control, and its error or hint below. */
+export function FieldFrame({ label, hint, style, field: { error, messageId }, children }: FieldFrameProps): ReactNode {
+  return (
+    <Stack gap={4} style={style}>
+      <Text variant="small" isStrong aria-hidden>
+        {label}
+      </Text>
+      {children}
+      {error ? (
+        <Hint id={messageId} role="alert" aria-live="polite" color="danger">
+          {error}
+        </Hint>
+      ) : null}
+      {hint && !error ? <Hint id={messageId}>{hint}</Hint> : null}
+    </Stack>
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { View, type FlexAlignType, type ViewProps } from 'react-native';
+import { RADIUS, useColors, type Space } from './theme';
+
+interface StackProps extends ViewProps {
+  gap?: Space;
+  align?: FlexAlignType;
+  /** Takes the parent's remaining space. */
+  isFlexible?: boolean;
+}
+
+export function Stack({ gap = 12, align, isFlexible, style, ...props }: StackProps): ReactNode {
+  return <View {...props} style={[{ gap, alignItems: align }, isFlexible && { flex: 1 }, style]} />;
+}
+
+interface RowProps extends StackProps {
+  isWrapping?: boolean;
+  /** Pushes the first and last child to the two ends. */
+  isSpread?: boolean;
+}
+
+export function Row({ isWrapping, isSpread, style, ...props }: RowProps): ReactNode {
+  return (
+    <Stack
+      gap={8}
+      align="center"
+      {...props}
+      style={[
+        { flexDirection: 'row' },
+        isWrapping && { flexWrap: 'wrap' },
+        isSpread && { justifyContent: 'space-between' },
+        style,
+      ]}
+    />
+  );
+}
+
+export function Card({ style, ...props }: StackProps): ReactNode {
+  const colors = useColors();
+  return (
+    <Stack
+      {...props}
+      style={[
+        {
+          padding: 16,
+          borderRadius: RADIUS.card,
+          borderWidth: 1,
+          borderColor: colors.hairline,
+          backgroundColor: colors.surface,
+        },
+        style,
+      ]}
+    />
+  );
+}
+
+export function Divider(): ReactNode {
+  return <View style={{ height: 1, backgroundColor: useColors().hairline }} />;
+}

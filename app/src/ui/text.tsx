@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { FONT_FAMILY, TYPE_SCALE, useColors, type ColorName } from './theme';
+
+interface TextProps extends NativeTextProps {
+  variant?: keyof typeof TYPE_SCALE;
+  color?: ColorName;
+  isStrong?: boolean;
+  isCentered?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  isStrong,
+  isCentered,
+  style,
+  ...props
+}: TextProps): ReactNode {
+  const colors = useColors();
+  return (
+    <NativeText
+      {...props}
+      style={[
+        { fontFamily: FONT_FAMILY, color: colors[color], flexShrink: 1 },
+        TYPE_SCALE[variant],
+        isStrong && { fontWeight: '600' },
+        isCentered && { textAlign: 'center' },
+        style,
+      ]}
+    />
+  );
+}
+
+/** Secondary text. */
+export function Hint(props: TextProps): ReactNode {
+  return <Text variant="small" color="muted" {...props} />;
+}
+
+export function Heading({ level = 2, ...props }: TextProps & { level?: 1 | 2 }): ReactNode {
+  return <Text role="heading" aria-level={level} variant="subheading" {...props} />;
+}
+
+export function SectionTitle({ children }: { children: string }): ReactNode {
+  return (
+    <Heading variant="small" color="muted" isStrong style={{ marginTop: 4 }}>
+      {children}
+    </Heading>
+  );
+}
