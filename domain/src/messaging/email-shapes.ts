@@ -3,7 +3,8 @@ const { raw } = String;
 const LETTER = raw`\wÀ-ÿ０-９Ａ-Ｚａ-ｚ`;
 /** The lookbehind lets a match start only where a word does, which keeps the scan linear. */
 const LOCAL_PART = raw`(?<![${LETTER}.'’+%-])[${LETTER}.'’+%-]+`;
-const LABEL = raw`[${LETTER}-]{1,63}`;
+/** A label stops before "-dot-". Otherwise a run of them could be split into labels in thousands of ways. */
+const LABEL = raw`(?:(?![_-]\s?(?:dot|\.)\s?[_-])[${LETTER}-]){1,63}`;
 
 /** "[at]", "(dot)", "-at-". */
 function buildBracketedPattern(alternatives: string): string {
@@ -14,12 +15,18 @@ const AT_SIGN = raw`(?:\s{0,2}[@＠]\s{0,2}|${buildBracketedPattern('at|@')})`;
 const SPELLED_DOT = raw`(?:\s(?:dot|period)\s|${buildBracketedPattern(raw`dot|\.`)})`;
 const ANY_DOT = raw`(?:\s?[.．]\s?|,|${SPELLED_DOT})`;
 const MAIL_PROVIDER = '(?:g ?mail|yahoo|hotmail|outlook|icloud|aol|protonmail)';
+/** In "look at chart. Net production is up", the dot ends a sentence. */
+const AT_WORD = raw`\sat\s(?:(?=${MAIL_PROVIDER})|(?!${LABEL}[.,]\s))`;
 const COMMON_DOMAIN = raw`${LABEL}(?:(?:\.|${SPELLED_DOT})${LABEL}){0,3}(?:${ANY_DOT}(?:com|net|org|edu|gov)|(?:\.|${SPELLED_DOT})(?:co|io|us|me|biz|info|dental))`;
 
-const PLAIN_ADDRESS = new RegExp(raw`${LOCAL_PART}[@＠](?:${LABEL}[.．]){1,8}(?![ap]m\b)[a-zａ-ｚ]{2,24}`, 'gi');
+/** The lookahead excludes a time, as in "huddle@8.am". */
+const PLAIN_ADDRESS = new RegExp(
+  raw`${LOCAL_PART}[@＠](?![\d.]{2,6}[ap]m\b)(?:${LABEL}[.．]){1,8}[a-zａ-ｚ]{2,24}`,
+  'gi',
+);
 
 const DISGUISED_ADDRESS = new RegExp(
-  raw`${LOCAL_PART}(?:(?:${SPELLED_DOT}|\sunderscore\s)${LABEL}){0,3}(?:${AT_SIGN}|\sat\s)(?:${COMMON_DOMAIN}|${MAIL_PROVIDER})\b`,
+  raw`${LOCAL_PART}(?:(?:${SPELLED_DOT}|\sunderscore\s)${LABEL}){0,3}(?:${AT_SIGN}|${AT_WORD})(?:${COMMON_DOMAIN}|${MAIL_PROVIDER})\b`,
   'gi',
 );
 

@@ -1,16 +1,20 @@
 const { raw } = String;
 
-/** ASCII or full-width, with an optional emoji keycap. */
-const DIGIT = raw`(?:[\d０-９]\uFE0F?\u20E3?)`;
+/** ASCII or full-width with an optional emoji keycap, or a mathematical digit such as 𝟓. */
+const DIGIT = raw`(?:[\d０-９]\uFE0F?\u20E3?|\uD835[\uDFCE-\uDFFF])`;
+/** The letter O stands for zero, unless it starts a word. */
+const DIGIT_OR_O = raw`(?:${DIGIT}|o(?![a-np-z]))`;
 const START = raw`(?<![\d０-９\u20E3])`;
 const END = raw`(?![\d０-９\uFE0F\u20E3])`;
 const SEPARATOR = raw`[\s().\-\u2010-\u2015−－．（）_*·•~|[\]\u200B]`;
-const GAP = raw`(?:${SEPARATOR}|/){0,4}`;
+/** A comma followed by a space separates the items of a list, so only a lone comma counts. */
+const GAP = raw`(?:,|(?:${SEPARATOR}|/){0,4})`;
+const AREA_CODE = raw`(?:[(（](?=${DIGIT}{3}[)）]))?${DIGIT}${DIGIT_OR_O}{2}`;
 
 /** Ten digits as 3-3-4, with any or no separators and an optional country code. */
 const NATIONAL_NUMBER = new RegExp(
-  raw`${START}(?:\+?1${GAP})?[(（]?${DIGIT}{3}${GAP}${DIGIT}{3}${GAP}${DIGIT}{2}[ .-]?${DIGIT}{2}${END}`,
-  'g',
+  raw`${START}(?:\+?1${GAP})?${AREA_CODE}${GAP}${DIGIT_OR_O}{3}${GAP}${DIGIT_OR_O}{2}[ .-]?${DIGIT_OR_O}{2}${END}`,
+  'gi',
 );
 
 const INTERNATIONAL_NUMBER = new RegExp(raw`${START}\+[2-9](?:[ ()-]{0,2}\d){9,14}${END}`, 'g');
