@@ -23,6 +23,8 @@ interface CodeAttempt {
 
 const CODES_PER_EMAIL: RateLimit = { name: 'codes-per-email', maxCount: 10, windowMs: HOUR_MS };
 const CODES_PER_IP: RateLimit = { name: 'codes-per-ip', maxCount: 100, windowMs: HOUR_MS };
+/** For a number that is not verified yet, and so may be anyone's. */
+export const TEXTS_PER_NUMBER: RateLimit = { name: 'texts-per-number', maxCount: 10, windowMs: DAY_MS };
 
 export async function enforceCodeRateLimits(context: RequestContext, email: string): Promise<void> {
   await enforceRateLimit(context, CODES_PER_IP, context.clientIp);
@@ -106,6 +108,10 @@ export async function redeemCode<Result>(
   );
   if (outcome instanceof ApiError) throw outcome;
   return outcome;
+}
+
+export async function deleteChallenges(tx: Transaction, email: string): Promise<void> {
+  await tx.db.deleteFrom('challenges').where('email', '=', email).execute();
 }
 
 /** A challenge outlives its code by a day, so that an interrupted sign-up can still ask for a new one. */

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@dental-shifts/domain/duration';
-import { createFieldError } from '@dental-shifts/domain/errors';
+import { ApiError, createFieldError } from '@dental-shifts/domain/errors';
 import { enforceRateLimit, type RateLimit } from '../../core/rate-limit';
 import type { RequestContext } from '../../core/route';
 import { verifyPassword } from './passwords';
@@ -18,7 +18,8 @@ export async function confirmPassword(context: RequestContext<'account' | 'party
     .selectFrom('users')
     .select('passwordHash')
     .where('id', '=', actor.userId)
-    .executeTakeFirstOrThrow();
+    .where('deletedAt', 'is', null)
+    .executeTakeFirstOrThrow(() => new ApiError('unauthenticated', 'This account was deleted.'));
   if (!(await verifyPassword(config, password, passwordHash)))
     throw createFieldError('password', "That password isn't right.");
 }

@@ -1,13 +1,17 @@
 import { accountsApi } from '@dental-shifts/domain/accounts/api';
-import { DAY_MS } from '@dental-shifts/domain/duration';
 import { ApiError, createNotFoundError } from '@dental-shifts/domain/errors';
-import { enforceRateLimit, type RateLimit } from '../../core/rate-limit';
+import type { Transaction } from '../../core/context';
+import { enforceRateLimit } from '../../core/rate-limit';
 import { defineRoute } from '../../core/route';
-import { enforceCodeRateLimits, redeemCode, startChallenge } from './challenges';
+import { TEXTS_PER_NUMBER, enforceCodeRateLimits, redeemCode, startChallenge } from './challenges';
 import { confirmPassword } from './confirm-password';
 import { loadCurrentUser } from './current-user';
 
-const TEXTS_PER_NUMBER: RateLimit = { name: 'texts-per-number', maxCount: 10, windowMs: DAY_MS };
+async function setPhone(tx: Transaction, userId: string, phone: string | null): Promise<void> {
+  // An open reset challenge could otherwise still be resent to the previous number.
+  await tx.db.deleteFrom('challenges').where('userId', '=', userId).where('phone', 'is not', null).execute();
+  await tx.db.updateTable('users').set({ phone }).where('id', '=', userId).execute();
+}
 
 /** Needs the password, because whoever controls the number can reset the password by text. */
 export const startPhoneVerification = defineRoute(
@@ -25,14 +29,10 @@ export const startPhoneVerification = defineRoute(
 export const verifyPhone = defineRoute(accountsApi.verifyPhone, (context, input) =>
   redeemCode(context, { ...input, purpose: 'phone' }, async (tx, { userId, phone }) => {
     if (userId !== context.actor.userId) throw createNotFoundError('code');
-    await tx.db.updateTable('users').set({ phone }).where('id', '=', userId).execute();
+    await setPhone(tx, userId, phone);
   }),
 );
 
 export const removePhone = defineRoute(accountsApi.removePhone, ({ actor, transact }) =>
-  transact(async (tx) => {
-    await tx.db.updateTable('users').set({ phone: null }).where('id', '=', actor.userId).execute();
-    // An open reset challenge could otherwise still be resent to the removed number.
-    await tx.db.deleteFrom('challenges').where('userId', '=', actor.userId).where('phone', 'is not', null).execute();
-  }),
+  transact((tx) => setPhone(tx, actor.userId, null)),
 );

@@ -3,20 +3,22 @@ import { CODE_RESEND_DELAY_SECONDS } from '@dental-shifts/domain/auth/credential
 import { SECOND_MS } from '@dental-shifts/domain/duration';
 import { ApiError } from '@dental-shifts/domain/errors';
 import { formatCount } from '@dental-shifts/domain/plural';
+import { enforceRateLimit } from '../../core/rate-limit';
 import { defineRoute } from '../../core/route';
-import { enforceCodeRateLimits, issueCode } from './challenges';
+import { TEXTS_PER_NUMBER, enforceCodeRateLimits, issueCode } from './challenges';
 
 function createExpiredError(): ApiError {
   return new ApiError('expired', 'This attempt has expired. Go back and start again.');
 }
 
 export const resendCode = defineRoute(authApi.resendCode, async (context, { challengeId }) => {
-  const { email } = await context.db
+  const { purpose, email, phone } = await context.db
     .selectFrom('challenges')
-    .select('email')
+    .selectAll()
     .where('id', '=', challengeId)
     .executeTakeFirstOrThrow(createExpiredError);
   await enforceCodeRateLimits(context, email);
+  if (purpose === 'phone' && phone) await enforceRateLimit(context, TEXTS_PER_NUMBER, phone);
 
   await context.transact(async (tx) => {
     const challenge = await tx.db

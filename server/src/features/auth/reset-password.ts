@@ -1,7 +1,7 @@
 import { authApi } from '@dental-shifts/domain/auth/api';
 import { createNotFoundError } from '@dental-shifts/domain/errors';
 import { defineRoute } from '../../core/route';
-import { enforceCodeRateLimits, redeemCode, startChallenge } from './challenges';
+import { deleteChallenges, enforceCodeRateLimits, redeemCode, startChallenge } from './challenges';
 import { hashPassword } from './passwords';
 import { createSession, endAllSessions } from './sessions';
 import { findUserByEmail } from './users';
@@ -26,6 +26,7 @@ export const resetPassword = defineRoute(authApi.resetPassword, async (context, 
   const passwordHash = await hashPassword(context.config, password);
 
   return redeemCode(context, { challengeId, code, purpose: 'passwordReset' }, async (tx, challenge) => {
+    await deleteChallenges(tx, challenge.email);
     const user = await tx.db
       .updateTable('users')
       .set({ passwordHash })

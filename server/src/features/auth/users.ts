@@ -4,6 +4,7 @@ import type { NotNull } from 'kysely';
 import type { Transaction } from '../../core/context';
 import type { Database, Row } from '../../core/database';
 import { publishEvent } from '../../core/events';
+import { deleteChallenges } from './challenges';
 import { endAllSessions } from './sessions';
 
 interface NewUser {
@@ -51,7 +52,7 @@ export async function setUserSuspended(
 }
 
 export async function anonymizeUser(tx: Transaction, userId: string, email: string): Promise<void> {
-  await tx.db.deleteFrom('challenges').where('email', '=', email).execute();
+  await deleteChallenges(tx, email);
   await tx.db
     .updateTable('users')
     .set({ email: null, passwordHash: null, phone: null, officeId: null, deletedAt: tx.now })
