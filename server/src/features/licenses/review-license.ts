@@ -9,6 +9,7 @@ import { checkEligibility } from '../../views/eligibility';
 import { releaseFutureBookings } from '../bookings/release-bookings';
 import { notifyUser } from '../notifications/notify';
 import { updateProvider } from '../providers/provider-record';
+import { getExpiryCutoffDate } from './license-expiry';
 
 /** A resubmission supersedes the pending row, so a review of a revision that is no longer current fails here. */
 async function lockLicense(
@@ -70,7 +71,9 @@ async function refuseLicense(
 export const verifyLicense = defineRoute(licensesApi.verifyLicense, ({ transact }, { licenseId }) =>
   transact(async (tx) => {
     const license = await lockLicense(tx, licenseId, 'pending');
-    const { providerId, role, fullName } = license;
+    const { providerId, role, fullName, expiresOn } = license;
+    if (expiresOn !== null && expiresOn < getExpiryCutoffDate(tx.now))
+      throw new ApiError('conflict', `This license expired on ${expiresOn}. Reject it instead.`);
     await supersedeOtherLicenses(tx, license);
     await tx.db
       .updateTable('licenses')

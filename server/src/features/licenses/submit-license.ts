@@ -1,7 +1,9 @@
 import { DAY_MS } from '@dental-shifts/domain/duration';
-import { createFieldError } from '@dental-shifts/domain/errors';
+import { ApiError, createFieldError } from '@dental-shifts/domain/errors';
 import { licensesApi } from '@dental-shifts/domain/licenses/api';
+import { getStateName } from '@dental-shifts/domain/us-states';
 import { lockProvider } from '../../access/providers';
+import type { Transaction } from '../../core/context';
 import type { Row } from '../../core/database';
 import { enforceRateLimit, type RateLimit } from '../../core/rate-limit';
 import { defineRoute } from '../../core/route';
@@ -20,6 +22,24 @@ function assertLicenseComplete(
   if (licenseNumber !== null && expiresOn === null) throw createFieldError('expiresOn', 'Enter the expiry date.');
   if (expiresOn !== null && expiresOn < getExpiryCutoffDate(now))
     throw createFieldError('expiresOn', 'That date has passed. Enter a license that is still valid.');
+}
+
+/** With two different changes in review, the order of the reviews would decide the provider's name and role. */
+async function assertNoOtherIdentityInReview(
+  tx: Transaction,
+  { providerId, role, fullName }: Pick<Row<'licenses'>, 'providerId' | 'role' | 'fullName'>,
+): Promise<void> {
+  const conflictingLicense = await tx.db
+    .selectFrom('licenses')
+    .select('state')
+    .where((eb) => eb.and({ providerId, status: 'pending', changesIdentity: true }))
+    .where((eb) => eb.not(eb.and({ role, fullName })))
+    .executeTakeFirst();
+  if (conflictingLicense)
+    throw new ApiError(
+      'conflict',
+      `Your ${getStateName(conflictingLicense.state)} license is in review with a different name or role. Use the same ones here, or wait for that review.`,
+    );
 }
 
 export const submitLicense = defineRoute(
@@ -41,6 +61,7 @@ export const submitLicense = defineRoute(
         .where('state', '=', submission.state)
         .where('status', 'in', ['pending', 'rejected'])
         .execute();
+      if (changesIdentity) await assertNoOtherIdentityInReview(tx, { providerId, role, fullName });
       const { id: licenseId } = await tx.db
         .insertInto('licenses')
         .values({ ...submission, providerId, role, fullName, changesIdentity, submittedAt: tx.now })
