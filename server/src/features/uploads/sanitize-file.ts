@@ -5,7 +5,16 @@ import sharp, { type Sharp } from 'sharp';
 
 const MAX_INPUT_MEGAPIXELS = 50;
 const MAX_OUTPUT_EDGE_PIXELS = 3000;
-const IMAGE_TYPES = ['image/jpeg', 'image/png', 'image/webp', 'image/gif', 'image/avif', 'image/heic', 'image/heif'];
+const IMAGE_TYPES = [
+  'image/jpeg',
+  'image/png',
+  'image/apng',
+  'image/webp',
+  'image/gif',
+  'image/avif',
+  'image/heic',
+  'image/heif',
+];
 
 export interface SanitizedFile {
   fileName: string;
@@ -19,7 +28,8 @@ async function openImage(content: Buffer, fileName: string): Promise<Sharp> {
   if (width * height > MAX_INPUT_MEGAPIXELS * 1_000_000) {
     throw new ApiError('tooLarge', `“${fileName}” has more than ${MAX_INPUT_MEGAPIXELS} megapixels.`);
   }
-  if (compression !== 'hevc') return sharp(content).autoOrient();
+  // By default sharp also fails on warnings, which a JPEG with a nonstandard header but intact pixels raises.
+  if (compression !== 'hevc') return sharp(content, { failOn: 'error' }).autoOrient();
 
   const image = await decodeHeic({ buffer: content });
   return sharp(image.data, { raw: { width: image.width, height: image.height, channels: 4 } });
