@@ -6,6 +6,7 @@ import type { Transaction } from '../../core/context';
 import { defineRoute } from '../../core/route';
 import { confirmPassword } from '../auth/confirm-password';
 import { loadCurrentUser } from '../auth/current-user';
+import { lockFutureBookings } from '../bookings/release-bookings';
 import { countCancellableShifts } from '../bookings/unfinished-shifts';
 import { startCalendarDisconnect } from '../calendar/disconnect-calendar';
 import { eraseInvites } from '../delegates/invite-delegate';
@@ -15,11 +16,14 @@ import { eraseConversations, eraseSentMessages } from '../messaging/erase-messag
 import { closeOffice } from '../offices/close-office';
 import { anonymizeProvider } from '../providers/provider-record';
 import { eraseUser } from './erase-user';
+import { lockAccountChanges } from './lock-account-changes';
 import { withdrawProvider } from './withdraw-provider';
 
 async function deleteProvider(tx: Transaction, actor: Actor): Promise<void> {
   const providerId = actor.userId;
   await lockProviders(tx, [providerId]);
+  // Before the erasure, because a command that holds one of these rows can be waiting for an erased bell item.
+  await lockFutureBookings(tx, providerId);
   await anonymizeProvider(tx, providerId);
   await eraseCredentials(tx, providerId);
   await eraseConversations(tx, getParty(actor));
@@ -51,6 +55,7 @@ export const deleteAccount = defineRoute(accountsApi.deleteAccount, async (conte
   await confirmPassword(context, password);
 
   await context.transact(async (tx) => {
+    await lockAccountChanges(tx);
     if (actor.kind === 'provider') return deleteProvider(tx, actor);
     if (actor.kind === 'officeOwner' && actor.officeId) await deleteOffice(tx, actor, actor.officeId);
     await eraseSentMessages(tx, actor.userId);

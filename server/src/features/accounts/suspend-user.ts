@@ -1,12 +1,16 @@
 import { accountsApi } from '@dental-shifts/domain/accounts/api';
+import { ApiError } from '@dental-shifts/domain/errors';
 import { defineRoute } from '../../core/route';
 import { setUserSuspended } from '../auth/users';
 import { queueMail } from '../notifications/queue-mail';
 import { closeOffice, reopenOffice } from '../offices/close-office';
+import { lockAccountChanges } from './lock-account-changes';
 import { withdrawProvider } from './withdraw-provider';
 
-export const suspendUser = defineRoute(accountsApi.suspendUser, ({ transact }, { userId }) =>
+export const suspendUser = defineRoute(accountsApi.suspendUser, ({ actor, transact }, { userId }) =>
   transact(async (tx) => {
+    if (userId === actor.userId) throw new ApiError('conflict', "You can't suspend your own account.");
+    await lockAccountChanges(tx);
     const { kind, officeId, email } = await setUserSuspended(tx, userId, true);
     if (kind === 'provider') await withdrawProvider(tx, userId);
     if (kind === 'officeOwner' && officeId) await closeOffice(tx, officeId);
@@ -20,6 +24,7 @@ export const suspendUser = defineRoute(accountsApi.suspendUser, ({ transact }, {
 
 export const reinstateUser = defineRoute(accountsApi.reinstateUser, ({ transact }, { userId }) =>
   transact(async (tx) => {
+    await lockAccountChanges(tx);
     const { kind, officeId, email } = await setUserSuspended(tx, userId, false);
     if (kind === 'officeOwner' && officeId) await reopenOffice(tx, officeId);
     await queueMail(tx, {

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@dental-shifts/domain/duration';
-import { ApiError } from '@dental-shifts/domain/errors';
+import { ApiError, createNotFoundError } from '@dental-shifts/domain/errors';
 import { formatDate } from '@dental-shifts/domain/local-date';
 import { messagingApi } from '@dental-shifts/domain/messaging/api';
 import { maskContacts } from '@dental-shifts/domain/messaging/mask-contacts';
@@ -17,6 +17,16 @@ import { deleteUnreadConversationNotifications } from '../notifications/mark-rea
 import { notifyUsers, selectUserIds } from '../notifications/notify';
 
 const MESSAGES_PER_USER: RateLimit = { name: 'messages-per-user', maxCount: 120, windowMs: 5 * MINUTE_MS };
+
+/** A suspended owner could otherwise go on messaging through a delegate's account. */
+async function assertOfficeOpen(tx: Transaction, officeId: string): Promise<void> {
+  await tx.db
+    .selectFrom('offices')
+    .select('id')
+    .where('id', '=', officeId)
+    .where('closedAt', 'is', null)
+    .executeTakeFirstOrThrow(() => new ApiError('conflict', 'This office no longer sends or receives messages.'));
+}
 
 async function listRecipientIds(
   tx: Transaction,
@@ -42,7 +52,7 @@ async function claimSentAt(tx: Transaction, conversationId: string): Promise<Dat
     .set({ lastActivityAt: sql`greatest(${tx.now}, last_activity_at + interval '1 millisecond')`, isListed: true })
     .where('id', '=', conversationId)
     .returning('lastActivityAt')
-    .executeTakeFirstOrThrow();
+    .executeTakeFirstOrThrow(() => createNotFoundError('conversation'));
   return lastActivityAt;
 }
 
@@ -82,6 +92,7 @@ export const sendMessage = defineRoute(
 
     return context.transact(async (tx) => {
       const conversation = await loadOwnConversation(tx.db, actor, conversationId);
+      await assertOfficeOpen(tx, conversation.officeId);
       const sentAt = await claimSentAt(tx, conversationId);
       const recipientIds = await listRecipientIds(tx, conversation, senderSide);
       if (recipientIds.length === 0) throw new ApiError('conflict', 'This account no longer receives messages.');

@@ -65,10 +65,11 @@ export const closeReport = defineRoute(moderationApi.closeReport, ({ transact },
   }),
 );
 
-/** Deletes the reports by the user, and those about them, whose text can name them. */
+/** Deletes the reports by the user, and those about them or the office that they own, whose text can name them. */
 export async function eraseReports(tx: Transaction, userId: string): Promise<void> {
+  const ownOfficeId = tx.db.selectFrom('offices').select('id').where('ownerUserId', '=', userId);
   await tx.db
     .deleteFrom('reports')
-    .where((eb) => eb.or({ reporterId: userId, providerId: userId }))
+    .where((eb) => eb.or({ reporterId: userId, providerId: userId, officeId: ownOfficeId }))
     .execute();
 }

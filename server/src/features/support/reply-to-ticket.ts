@@ -20,6 +20,7 @@ async function assertThreadHasRoom(tx: Transaction, ticketId: string): Promise<v
     throw new ApiError('conflict', `This request has reached ${MAX_MESSAGES_PER_TICKET} messages. Open a new one.`);
 }
 
+/** The mail is for those who have no bell: guests, users who are still signing up, and suspended users. */
 async function announceStaffReply(tx: Transaction, ticket: Row<'tickets'>): Promise<void> {
   const title = 'Support replied to your request';
   if (ticket.ownerUserId)
@@ -29,7 +30,7 @@ async function announceStaffReply(tx: Transaction, ticket: Row<'tickets'>): Prom
       body: 'Tap to read the reply.',
       ticketId: ticket.id,
     });
-  else await emailTicketOwner(tx, ticket, title);
+  await emailTicketOwner(tx, ticket, title);
 }
 
 export const replyToTicket = defineRoute(supportApi.replyToTicket, async (context, message) => {

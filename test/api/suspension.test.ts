@@ -1,0 +1,111 @@
+import { accountsApi } from '@dental-shifts/domain/accounts/api';
+import { authApi } from '@dental-shifts/domain/auth/api';
+import { browseApi } from '@dental-shifts/domain/browse/api';
+import { MINUTE_MS } from '@dental-shifts/domain/duration';
+import { marketplaceApi } from '@dental-shifts/domain/marketplace/api';
+import { messagingApi } from '@dental-shifts/domain/messaging/api';
+import { shiftsApi } from '@dental-shifts/domain/shifts/api';
+import { supportApi } from '@dental-shifts/domain/support/api';
+import { expect } from 'vitest';
+import { SAMPLE_PASSWORD } from '../../dev/fixtures/accounts';
+import { bookShift, postShift } from '../../dev/fixtures/shifts';
+import { listBellItems } from '../support/api-test';
+import { openConversation } from '../support/conversations';
+import { signIn } from '../support/credentials';
+import { test } from '../support/shared-server-test';
+import { NEXT_MONDAY } from '../support/test-server';
+
+test('a suspended user is told by email and after signing in', async ({ server, provider }) => {
+  await server.staff.call(accountsApi.suspendUser, { userId: provider.id });
+
+  const device = await signIn(server, provider.email);
+  expect(await device.call(authApi.getCurrentUser, {})).toMatchObject({ isSuspended: true });
+  expect(await server.readMails(provider.email)).toMatchObject([
+    { subject: 'Your Dental Shifts account is suspended' },
+  ]);
+});
+
+test('a suspended user keeps only Support and account deletion', async ({ server, provider }) => {
+  await server.staff.call(accountsApi.suspendUser, { userId: provider.id });
+
+  expect(await provider.send(marketplaceApi.searchShifts, {})).toHaveProperty('status', 403);
+  expect(await provider.send(supportApi.createTicket, { subject: 'Appeal', body: 'Why?' })).toHaveProperty(
+    'status',
+    200,
+  );
+  expect(await provider.send(accountsApi.deleteAccount, { password: SAMPLE_PASSWORD })).toHaveProperty('status', 204);
+});
+
+test('suspending a provider reopens their future bookings with notice', async ({ server, office, provider }) => {
+  const shiftId = await postShift(office, NEXT_MONDAY);
+  await bookShift(office, provider, shiftId);
+
+  await server.staff.call(accountsApi.suspendUser, { userId: provider.id });
+
+  expect(await office.call(shiftsApi.getOfficeShift, { shiftId })).toMatchObject({ status: 'open' });
+  expect(await listBellItems(office, 'bookingCancelled')).toMatchObject([{ shiftId }]);
+});
+
+test('offices can neither find nor message a suspended provider', async ({ server, office, provider }) => {
+  const { conversationId } = await openConversation(office, provider);
+
+  await server.staff.call(accountsApi.suspendUser, { userId: provider.id });
+
+  expect(
+    await office.send(browseApi.getProvider, { branchId: office.branchId, providerId: provider.id }),
+  ).toHaveProperty('status', 404);
+  await expect(office.call(messagingApi.sendMessage, { conversationId, body: 'Hi' })).rejects.toThrow('no longer');
+});
+
+test("suspending an owner cancels the office's shifts with notice", async ({ server, office, provider }) => {
+  const shiftId = await postShift(office, NEXT_MONDAY);
+  await bookShift(office, provider, shiftId);
+
+  await server.staff.call(accountsApi.suspendUser, { userId: office.id });
+
+  expect(await provider.call(marketplaceApi.getShift, { shiftId })).toMatchObject({ status: 'cancelled' });
+  expect(await listBellItems(provider, 'bookingCancelled')).toMatchObject([{ shiftId }]);
+});
+
+test("a suspended owner's delegate can neither post nor message", async ({ server, office, provider }) => {
+  const delegate = await server.createDelegate(office);
+  const { conversationId } = await openConversation(office, provider);
+
+  await server.staff.call(accountsApi.suspendUser, { userId: office.id });
+
+  await expect(postShift(delegate, NEXT_MONDAY)).rejects.toThrow('no longer');
+  await expect(delegate.call(messagingApi.sendMessage, { conversationId, body: 'Hi' })).rejects.toThrow('no longer');
+});
+
+test("suspending a delegate leaves the office's shifts open", async ({ server, office }) => {
+  const delegate = await server.createDelegate(office);
+  const shiftId = await postShift(delegate, NEXT_MONDAY);
+
+  await server.staff.call(accountsApi.suspendUser, { userId: delegate.id });
+
+  expect(await office.call(shiftsApi.getOfficeShift, { shiftId })).toMatchObject({ status: 'open' });
+});
+
+test('a reinstated owner can post again', async ({ server, office }) => {
+  await server.staff.call(accountsApi.suspendUser, { userId: office.id });
+
+  await server.staff.call(accountsApi.reinstateUser, { userId: office.id });
+
+  const shiftId = await postShift(office, NEXT_MONDAY);
+  expect(await office.call(shiftsApi.getOfficeShift, { shiftId })).toMatchObject({ status: 'open' });
+});
+
+test('staff cannot suspend themselves', async ({ server }) => {
+  const staff = await server.createAccount('staff');
+
+  await expect(staff.call(accountsApi.suspendUser, { userId: staff.id })).rejects.toMatchObject({ code: 'conflict' });
+});
+
+test('a suspension is recorded as a staff action', async ({ server, office }) => {
+  server.clock.advanceBy(MINUTE_MS);
+
+  await server.staff.call(accountsApi.suspendUser, { userId: office.id });
+
+  const { items } = await server.staff.call(accountsApi.listStaffActions, {});
+  expect(items[0]).toMatchObject({ staffEmail: server.staff.email, path: `/api/staff/users/${office.id}/suspend` });
+});
