@@ -5,6 +5,8 @@ import { expect } from 'vitest';
 import { AUSTIN_ADDRESS, type OfficeAccount } from '../../dev/fixtures/accounts';
 import { applyToShift, bookShift, postShift } from '../../dev/fixtures/shifts';
 import { listBellItems } from '../support/api-test';
+import { listCalendarEvents } from '../support/booking-test';
+import { connectCalendar } from '../support/google-consent';
 import { test } from '../support/shared-server-test';
 import { NEXT_MONDAY, TODAY } from '../support/test-server';
 
@@ -50,6 +52,16 @@ test('a new address updates future shifts and tells those booked', async ({ offi
 
   expect(await provider.call(marketplaceApi.getShift, { shiftId })).toMatchObject({ address: NEARBY_ADDRESS });
   expect(await listBellItems(provider, 'shiftChanged')).toMatchObject([{ title: 'Your shift moved to 90 Other St' }]);
+});
+
+test('a new address updates the calendar event', async ({ server, office, provider }) => {
+  await connectCalendar(provider);
+  await bookShift(office, provider, await postShift(office, NEXT_MONDAY));
+  await server.drainJobs();
+
+  await editFirstBranch(office, { address: NEARBY_ADDRESS });
+
+  expect(await listCalendarEvents(server)).toMatchObject([{ location: '90 Other St, Austin, TX 78701' }]);
 });
 
 test('a completed shift keeps the address that it had', async ({ server, office, provider }) => {
