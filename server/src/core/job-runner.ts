@@ -12,6 +12,8 @@ import { purgeRequestLog, runTransaction } from './transact';
 
 const JOB_CONCURRENCY = 4;
 const JOB_TIMEOUT_MS = 2 * MINUTE_MS;
+/** Ahead of other jobs. Each tick moves a waiting sweep to the end of the queue, so in a backlog it would never run. */
+const SWEEP_PRIORITY = -1;
 
 interface JobRunner {
   enqueueSweeps: () => Promise<void>;
@@ -76,14 +78,14 @@ export async function startJobRunner(server: ServerContext, features: Feature[])
       sweeps.map(({ name }) => ({
         task: name,
         match: config.SWEEP_CRON,
-        options: { backfillPeriod: 0, jobKey: name },
+        options: { backfillPeriod: 0, jobKey: name, priority: SWEEP_PRIORITY },
       })),
     ),
   });
 
   return {
     async enqueueSweeps() {
-      for (const { name } of sweeps) await runner.addJob(name, {}, { jobKey: name });
+      for (const { name } of sweeps) await runner.addJob(name, {}, { jobKey: name, priority: SWEEP_PRIORITY });
     },
     async stop() {
       await runner.stop();
