@@ -1,17 +1,20 @@
 import { getAppUrl } from '../../config';
 import { defineJob } from '../../core/jobs';
 import { formatNotificationBody } from './list-notifications';
+import { selectLockedNotificationIds } from './lock-notifications';
 import { queueMail } from './queue-mail';
 
 export const emailNotifications = defineJob<{ batchKey: string }>('email-notifications', ({ transact }, { batchKey }) =>
   transact(async (tx) => {
+    const unsentIds = selectLockedNotificationIds(tx.db)
+      .where('batchKey', '=', batchKey)
+      .where('emailedAt', 'is', null);
     const notifications = await tx.db
       .updateTable('notifications')
       .from('users')
       .set({ emailedAt: tx.now })
       .whereRef('users.id', '=', 'notifications.userId')
-      .where('batchKey', '=', batchKey)
-      .where('emailedAt', 'is', null)
+      .where('notifications.id', 'in', unsentIds)
       .returning(['email', 'title', 'body', 'shiftCount', 'shiftId'])
       .execute();
 

@@ -44,6 +44,7 @@ export async function notifyUsers(
     SELECT ${batchKey}, user_id, ${type}, ${title}, ${body}, ${shift?.id ?? null}, ${shift?.branchId ?? null},
       ${conversationId}, ${ticketId}, ${namedUserId}, ${tx.now}
     FROM (${recipients}) AS recipients
+    ORDER BY user_id
     ON CONFLICT (batch_key, user_id) DO UPDATE SET shift_count = notifications.shift_count + 1`.execute(tx.db);
   if (!numAffectedRows) return;
 

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { defineJob, defineSweep, type JobContext } from '../../core/jobs';
 import type { PushResult } from '../../services/push';
 import { formatNotificationBody, toNotificationTarget } from './list-notifications';
+import { selectLockedNotificationIds } from './lock-notifications';
 
 const RECEIPT_DELAY_MS = 15 * MINUTE_MS;
 const RECEIPT_LIFETIME_MS = DAY_MS;
@@ -27,15 +28,13 @@ export const pushNotifications = defineJob<{ batchKey: string }>(
   'push-notifications',
   async (context, { batchKey }) => {
     const { db, now, services } = context;
+    const unsentIds = selectLockedNotificationIds(db)
+      .where('batchKey', '=', batchKey)
+      .where('pushedAt', 'is', null)
+      .where('userId', 'in', db.selectFrom('pushTokens').select('userId'));
     const rows = await db
       .with('claimed', (query) =>
-        query
-          .updateTable('notifications')
-          .set({ pushedAt: now })
-          .where('batchKey', '=', batchKey)
-          .where('pushedAt', 'is', null)
-          .where('userId', 'in', db.selectFrom('pushTokens').select('userId'))
-          .returningAll(),
+        query.updateTable('notifications').set({ pushedAt: now }).where('id', 'in', unsentIds).returningAll(),
       )
       .selectFrom('claimed')
       .innerJoin('pushTokens', 'pushTokens.userId', 'claimed.userId')
