@@ -10,6 +10,7 @@ import { describeShift } from '../../views/describe-shift';
 import { assertShiftOpen, assertShiftVersion } from '../../views/shift-status';
 import { liftApplicationRates, withdrawApplicationsAfterEdit } from '../applications/revise-applications';
 import { notifyUser } from '../notifications/notify';
+import { ignoreUnansweredPings } from '../pings/resolve-pings';
 import { toBranchColumns, toFutureInstants } from './derived-columns';
 import { updateShift } from './transitions';
 
@@ -31,6 +32,8 @@ export const editShift = defineRoute(shiftsApi.editShift, ({ actor, transact }, 
       // One listing stands for a whole series, which is only right while its shifts share a role and a branch.
       seriesId: edit.role === shift.role && branch.id === shift.branchId ? shift.seriesId : null,
     });
+    // The pinged providers were eligible only for the former role and state.
+    if (edited.role !== shift.role || edited.state !== shift.state) await ignoreUnansweredPings(tx, shift.id);
     if (isMaterialChange(shift, edited)) await withdrawApplicationsAfterEdit(tx, edited);
     else if (edited.rateCents > shift.rateCents) await liftApplicationRates(tx, edited);
   }),

@@ -9,9 +9,8 @@ import type { Transaction } from '../../core/context';
 import type { Row } from '../../core/database';
 import type { Shifts } from '../../core/database-types';
 import { publishEvent } from '../../core/events';
-import { describeShift } from '../../views/describe-shift';
 import { closeApplications, releaseAcceptedApplication } from '../applications/close-applications';
-import { notifyUsers, selectUserIds } from '../notifications/notify';
+import { notifyApplicants } from '../applications/notify-applicants';
 import { ignoreUnansweredPings } from '../pings/resolve-pings';
 import { announceReopenedShift } from './announce-shifts';
 
@@ -40,7 +39,7 @@ export async function fillShift(tx: Transaction, shift: Row<'shifts'>): Promise<
 export async function reopenShift(tx: Transaction, shift: Row<'shifts'>, formerProviderId: string): Promise<void> {
   await updateShift(tx, shift, { status: 'open' });
   await releaseAcceptedApplication(tx, shift.id);
-  if (shift.endsAt > tx.now) await announceReopenedShift(tx, shift, formerProviderId);
+  await announceReopenedShift(tx, shift, formerProviderId);
 }
 
 export async function completeShift(tx: Transaction, shift: Row<'shifts'>): Promise<void> {
@@ -66,10 +65,8 @@ export async function closeOpenShift(
     await publishEvent(tx, { type: 'dataChanged', userId: null, officeId: shift.officeId });
     return;
   }
-  await notifyUsers(tx, selectUserIds(applicantIds), {
+  await notifyApplicants(tx, shift, applicantIds, {
     type: 'shiftClosed',
     title: 'The office removed a shift you applied for',
-    body: describeShift(shift),
-    shift,
   });
 }
