@@ -17,6 +17,8 @@ import { startCluster } from './cluster';
 /** Marks the servers' database connections, so that a fault can cut them and spare the simulation's own. */
 export const SERVER_APPLICATION_NAME = 'simulated-server';
 
+const CHECKER_TIMEOUT_MS = 300_000;
+
 export type Environment = Awaited<ReturnType<typeof startEnvironment>>;
 
 /** A new database, the stand-ins and two servers. */
@@ -47,7 +49,7 @@ export async function startEnvironment() {
   };
   const cluster = await startCluster(settings, clock, logPath);
 
-  const config = loadConfig(settings);
+  const config = loadConfig({ ...settings, DATABASE_TIMEOUT_MS: String(CHECKER_TIMEOUT_MS) });
   const { log } = fastify();
   const context = { config, log, services: createServices(config, clock), ...connectDatabase(config, console.error) };
   await installJournal(context.pool);

@@ -1,5 +1,6 @@
 import { inspect } from 'node:util';
 import { checkCalendars } from './checker/check-calendars';
+import { checkHistory } from './checker/check-history';
 import { checkState } from './checker/check-state';
 import { checkWrites } from './checker/check-writes';
 import { incrementCount, type Counts } from './counts';
@@ -56,6 +57,7 @@ async function runPhases(environment: Environment, { seed, operationCount }: Sim
   if (violations.length === 0) {
     await recoverFromFaults(environment, context);
     violations.push(
+      ...(await checkHistory(environment.pool)),
       ...(await checkWrites(environment.pool, context.expectedRows)),
       ...(await checkCalendars(environment.db, environment.standIns.googleCalendar)),
       ...(await checkState(environment.pool)),
