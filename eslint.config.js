@@ -40,5 +40,6 @@ export default defineConfig(
     ignores: ['server/src/config.ts'],
     rules: { 'no-restricted-properties': ['error', { object: 'process', property: 'env' }] },
   },
+  { files: ['app/*.config.js', '**/*.cjs'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { files: TEST_FILES, rules: { '@typescript-eslint/no-non-null-assertion': 'off' } },
 );

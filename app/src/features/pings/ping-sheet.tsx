@@ -5,7 +5,6 @@ import { formatOffer } from '@dental-shifts/domain/shifts/terms';
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../core/navigation';
 import { usePagedQuery } from '../../core/queries';
-import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Icon } from '../../ui/icon';
 import { ListCard, ListRow } from '../../ui/list-row';

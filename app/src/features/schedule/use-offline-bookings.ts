@@ -1,7 +1,7 @@
 import { HOUR_MS } from '@dental-shifts/domain/duration';
 import { marketplaceApi } from '@dental-shifts/domain/marketplace/api';
 import { scheduleApi } from '@dental-shifts/domain/schedule/api';
-import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
+import { noop, useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { createPagedQueryOptions, createQueryOptions } from '../../core/queries';
 import { useCurrentUser } from '../../core/session';
@@ -17,10 +17,12 @@ export function useOfflineBookings(): void {
   });
   useEffect(() => {
     for (const { id: shiftId } of shifts?.slice(0, PREFETCHED_SHIFT_COUNT) ?? []) {
-      void queryClient.prefetchQuery({
-        ...createQueryOptions(marketplaceApi.getShift, { shiftId }),
-        staleTime: HOUR_MS,
-      });
+      queryClient
+        .query({
+          ...createQueryOptions(marketplaceApi.getShift, { shiftId }),
+          staleTime: HOUR_MS,
+        })
+        .catch(noop);
     }
   }, [shifts, queryClient]);
 }

@@ -3,7 +3,7 @@ import { formatDate } from '@dental-shifts/domain/local-date';
 import { ROLE_LABELS } from '@dental-shifts/domain/roles';
 import { shiftsApi, type OfficeShiftDetail } from '@dental-shifts/domain/shifts/api';
 import type { ReactNode } from 'react';
-import { useAppNavigation, type ScreenProps } from '../../core/navigation';
+import type { ScreenProps } from '../../core/navigation';
 import { useApiQuery, usePagedQuery } from '../../core/queries';
 import { Row, Stack } from '../../ui/layout';
 import { PagedList } from '../../ui/paged-list';

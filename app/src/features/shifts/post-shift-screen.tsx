@@ -45,6 +45,7 @@ function PostForm({ branches, initialValues }: { branches: Branch[]; initialValu
     },
   });
   const form = useSchemaForm({ defaultValues: initialValues, schema: createPostingSchema, onSubmit: post.submit });
+  useLastPostingPrefill(form, initialValues);
   const { dates } = form.values;
   return (
     <PostingForm

@@ -30,7 +30,7 @@ export function useFormField<Values, Value, Control extends { focus: () => void 
   name,
 }: Pick<FieldProps<Values, Value>, 'form' | 'name'>): [FormField<Value>, RefObject<Control | null>] {
   const { api, getError, focusByName } = form.internals;
-  const field = useField({ form: api, name: name as string });
+  const field = useField({ form: api, name });
   const controlRef = useRef<Control>(null);
 
   useEffect(() => {

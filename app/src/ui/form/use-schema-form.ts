@@ -1,5 +1,5 @@
 import { ApiError, collectFieldErrors } from '@dental-shifts/domain/errors';
-import { useForm, useStore, type AnyFormApi } from '@tanstack/react-form';
+import { useForm, useSelector, type AnyFormApi } from '@tanstack/react-form';
 import { useRef, useState } from 'react';
 import type { z } from 'zod';
 
@@ -71,7 +71,7 @@ export function useSchemaForm<Values extends object, Output>({
       await onSubmit(data);
     },
   });
-  const { values, fieldMeta, isSubmitting, isDefaultValue, isSubmitSuccessful, submissionAttempts } = useStore(
+  const { values, fieldMeta, isSubmitting, isDefaultValue, isSubmitSuccessful, submissionAttempts } = useSelector(
     api.store,
     (state) => state,
   );
