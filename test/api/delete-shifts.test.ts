@@ -1,3 +1,4 @@
+import { moderationApi } from '@dental-shifts/domain/moderation/api';
 import { shiftsApi } from '@dental-shifts/domain/shifts/api';
 import { expect } from 'vitest';
 import { applyToShift, bookShift, postSeries, postShift } from '../../dev/fixtures/shifts';
@@ -29,4 +30,13 @@ test("an applicant's alert about a deleted shift leads to what happened", async 
 
   expect(await listBellItems(provider, 'shiftClosed')).toMatchObject([{ shiftId }]);
   expect(await getProviderShift(provider, shiftId)).toMatchObject({ status: 'deleted' });
+});
+
+test('an applicant who blocked the office hears nothing of a deletion', async ({ office, provider, shiftId }) => {
+  await applyToShift(provider, shiftId);
+  await provider.call(moderationApi.blockCounterpart, { counterpartId: office.officeId });
+
+  await office.call(shiftsApi.deleteShifts, { shifts: [{ shiftId }] });
+
+  expect(await listBellItems(provider, 'shiftClosed')).toEqual([]);
 });

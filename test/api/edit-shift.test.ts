@@ -1,5 +1,6 @@
 import { applicationsApi } from '@dental-shifts/domain/applications/api';
 import { MINUTE_MS } from '@dental-shifts/domain/duration';
+import { pingsApi } from '@dental-shifts/domain/pings/api';
 import { shiftsApi } from '@dental-shifts/domain/shifts/api';
 import { expect } from 'vitest';
 import { type OfficeAccount } from '../../dev/fixtures/accounts';
@@ -74,4 +75,12 @@ test('only the notes of a filled shift can change', async ({ office, provider, s
   await expect(editShift(office, shiftId, { rateCents: 45_00 })).rejects.toThrow('only its notes can change');
   expect(await getProviderShift(provider, shiftId)).toMatchObject({ notes: 'Use the side door' });
   expect(await listBellItems(provider, 'shiftChanged')).toMatchObject([{ shiftId }]);
+});
+
+test('a new role ends the unanswered pings', async ({ office, provider, shiftId }) => {
+  await office.call(pingsApi.sendPings, { shiftId, providerIds: [provider.id] });
+
+  await editShift(office, shiftId, { role: 'dentist' });
+
+  expect(await office.call(pingsApi.listPings, {})).toMatchObject({ items: [{ status: 'ignored' }] });
 });
