@@ -1,10 +1,10 @@
 import { MINUTE_MS } from '@dental-shifts/domain/duration';
 import { sql } from 'kysely';
-import type { CalendarFault } from '../../dev/stand-ins/google-calendar';
+import type { GoogleCalendarStandIn } from '../../dev/stand-ins/google-calendar';
 import { SERVER_APPLICATION_NAME, type Environment } from './environment';
 import type { Random } from './random';
 
-const CALENDAR_FAULTS: CalendarFault[] = [
+const CALENDAR_FAULTS: GoogleCalendarStandIn['faults'] = [
   'dropResponse',
   { status: 503, reason: 'backendError' },
   { status: 403, reason: 'rateLimitExceeded' },
