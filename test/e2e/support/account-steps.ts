@@ -1,0 +1,34 @@
+import type { Page } from '@playwright/test';
+import { SAMPLE_PASSWORD, createSampleImage } from '../../../dev/fixtures/accounts';
+import { getButton, getField } from './locators';
+
+/** Starts on the Sign in screen. */
+export async function submitCredentials(page: Page, email: string, password = SAMPLE_PASSWORD) {
+  await getField(page, 'Email').fill(email);
+  await getField(page, 'Password').fill(password);
+  await getField(page, 'Password').press('Enter');
+}
+
+/** Starts on the Welcome screen. */
+export async function signInAs(page: Page, email: string) {
+  await getButton(page, 'Sign in').click();
+  await submitCredentials(page, email);
+}
+
+export async function createImageFile(name: string) {
+  return { name, mimeType: 'image/png', buffer: await createSampleImage() };
+}
+
+export async function attachFiles(
+  page: Page,
+  buttonName: string,
+  files: { name: string; mimeType: string; buffer: Buffer }[],
+) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, buttonName).click();
+  await (await fileChooser).setFiles(files);
+}
+
+export function getTitle(page: Page) {
+  return page.getByRole('heading', { level: 1 });
+}
