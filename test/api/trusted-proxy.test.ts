@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { encodeRequest } from '@dental-shifts/domain/http';
-import { GUEST_TOKEN_PREFIX, supportApi } from '@dental-shifts/domain/support/api';
+import { supportApi } from '@dental-shifts/domain/support/api';
 import { describe, expect } from 'vitest';
 import { test } from '../support/api-test';
+import { createGuest } from '../support/credentials';
 import type { TestServer } from '../support/test-server';
 
 const TICKETS_PER_HOUR = 10;
@@ -12,7 +13,7 @@ async function exceedTicketLimit(server: TestServer, getForwardedFor: (index: nu
   const input = { subject: 'Help', body: 'Please', replyEmail: 'guest@example.com' };
   const statuses = [];
   for (let index = 0; index <= TICKETS_PER_HOUR; index++) {
-    const credentials = { token: GUEST_TOKEN_PREFIX + randomUUID(), requestId: randomUUID() };
+    const credentials = { token: createGuest(server).guestToken, requestId: randomUUID() };
     const { path, ...request } = encodeRequest(supportApi.createTicket, input, credentials);
     request.headers['x-forwarded-for'] = getForwardedFor(index);
     statuses.push((await fetch(server.url + path, request)).status);

@@ -1,9 +1,7 @@
 /** One marketplace in which every endpoint has a valid request. Its rows belong to `provider` and `owner`. */
-import { randomUUID } from 'node:crypto';
 import { accountsApi } from '@dental-shifts/domain/accounts/api';
 import { authApi } from '@dental-shifts/domain/auth/api';
 import { bookingsApi } from '@dental-shifts/domain/bookings/api';
-import { calendarApi } from '@dental-shifts/domain/calendar/api';
 import { callsApi } from '@dental-shifts/domain/calls/api';
 import { delegatesApi } from '@dental-shifts/domain/delegates/api';
 import { MINUTE_MS } from '@dental-shifts/domain/duration';
@@ -14,7 +12,7 @@ import { officesApi } from '@dental-shifts/domain/offices/api';
 import { pingsApi } from '@dental-shifts/domain/pings/api';
 import { rewardsApi } from '@dental-shifts/domain/rewards/api';
 import { shiftsApi } from '@dental-shifts/domain/shifts/api';
-import { GUEST_TOKEN_PREFIX, supportApi } from '@dental-shifts/domain/support/api';
+import { supportApi } from '@dental-shifts/domain/support/api';
 import { createApiClient } from '@dental-shifts/server/api-client';
 import { runTransaction } from '@dental-shifts/server/core/transact';
 import { grantRewardIfDue } from '@dental-shifts/server/features/rewards/grant-reward';
@@ -27,6 +25,8 @@ import {
   type OfficeAccount,
 } from '../../../dev/fixtures/accounts';
 import { applyToShift, bookShift, getConversationId, postSeries, postShift } from '../../../dev/fixtures/shifts';
+import { createGuest, readTextedCode } from '../../support/credentials';
+import { getConsentResult } from '../../support/google-consent';
 import { TODAY, TOMORROW, readLatestCode, type TestServer } from '../../support/test-server';
 
 /** Distinctive values, so that a test can search any response for them. */
@@ -105,18 +105,18 @@ async function createFiles(server: TestServer, provider: Account, guestToken: st
 }
 
 async function createChallenges(server: TestServer, provider: Account) {
-  const [email, password] = ['new@example.com', SAMPLE_PASSWORD];
+  const [email, mobileNumber, password] = ['new@example.com', '+15125550142', SAMPLE_PASSWORD];
   const signUp = await server.anonymous.call(authApi.signUp, { kind: 'provider', email, password });
   await server.drainJobs();
   const reset = await server.anonymous.call(authApi.requestPasswordReset, { email: provider.email });
-  const phone = await provider.call(accountsApi.startPhoneVerification, { phone: '512-555-0142', password });
+  const phone = await provider.call(accountsApi.startPhoneVerification, { phone: mobileNumber, password });
   await server.drainJobs();
   // Past the delay before a resend.
   server.clock.advanceBy(2 * MINUTE_MS);
   return {
     signUp: { ...signUp, code: await readLatestCode(server, email) },
     reset: { ...reset, code: await readLatestCode(server, provider.email) },
-    phone: { ...phone, code: /\d{6}/.exec(server.standIns.twilio.texts[0]!.body)![0] },
+    phone: { ...phone, code: await readTextedCode(server, mobileNumber) },
   };
 }
 
@@ -126,20 +126,12 @@ async function createInvite(server: TestServer, owner: OfficeAccount) {
   return { inviteId, inviteToken: /[\w-]{43}/.exec(mail!.text)![0] };
 }
 
-async function grantCalendarConsent(provider: Account) {
-  const { consentUrl } = await provider.call(calendarApi.startCalendarConnection, { returnTo: 'web' });
-  const body = new URLSearchParams({ account: 'calendar@example.com', decision: 'allow' });
-  const { headers } = await fetch(consentUrl, { method: 'POST', body, redirect: 'manual' });
-  const { searchParams } = new URL(headers.get('location')!);
-  return { state: searchParams.get('state')!, code: searchParams.get('code')! };
-}
-
 async function createCallerTokens(server: TestServer, owner: OfficeAccount, provider: Account, delegate: Account) {
   const removedDelegate = await server.createDelegate(owner);
   await owner.call(delegatesApi.removeDelegate, { delegateId: removedDelegate.id });
   return {
     signedOut: undefined,
-    guest: GUEST_TOKEN_PREFIX + randomUUID(),
+    guest: createGuest(server).guestToken,
     provider: provider.token,
     otherProvider: (await server.createProvider()).token,
     owner: owner.token,
@@ -180,7 +172,7 @@ export async function createScenario(server: TestServer) {
     ...(await createInvite(server, owner)),
     ...(await provider.call(moderationApi.reportCounterpart, { counterpartId: owner.officeId, body: 'Rude' })),
     challenges: await createChallenges(server, provider),
-    calendarConsent: await grantCalendarConsent(provider),
+    calendarConsent: (await getConsentResult(provider)).grant,
     freeCallSlot: (await provider.call(callsApi.getCallSchedule, {})).freeSlots[0]!,
   };
 }
