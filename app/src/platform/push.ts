@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications';
+import { cacheStore } from './cache-store';
 import type { Push } from './types';
 
 // Without a handler, a push that arrives in the foreground shows nothing.
@@ -7,19 +8,25 @@ Notifications.setNotificationHandler({
     Promise.resolve({ shouldShowBanner: true, shouldShowList: true, shouldPlaySound: true, shouldSetBadge: false }),
 });
 
+/** Android 13 reports `denied` before the first prompt too, and allows a second one, so the app records the first. */
+const HAS_PROMPTED_KEY = 'has-prompted-for-push';
+
+async function promptForPermission(): Promise<Notifications.NotificationPermissionsStatus> {
+  // Android shows the prompt only once a channel exists.
+  await Notifications.setNotificationChannelAsync('default', {
+    name: 'Shifts and messages',
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+  const permission = await Notifications.requestPermissionsAsync();
+  await cacheStore.setItem(HAS_PROMPTED_KEY, 'true');
+  return permission;
+}
+
 export const push: Push = {
   async ensurePermission() {
-    // Android shows the permission prompt only once a channel exists.
-    await Notifications.setNotificationChannelAsync('default', {
-      name: 'Shifts and messages',
-      importance: Notifications.AndroidImportance.HIGH,
-    });
-    const current = await Notifications.getPermissionsAsync();
-    const { granted } =
-      current.status === Notifications.PermissionStatus.UNDETERMINED
-        ? await Notifications.requestPermissionsAsync()
-        : current;
-    return granted ? 'granted' : 'denied';
+    const hasPrompted = (await cacheStore.getItem(HAS_PROMPTED_KEY)) !== null;
+    const { status } = hasPrompted ? await Notifications.getPermissionsAsync() : await promptForPermission();
+    return status === Notifications.PermissionStatus.GRANTED ? 'granted' : 'denied';
   },
 
   getToken: async () => (await Notifications.getExpoPushTokenAsync()).data,

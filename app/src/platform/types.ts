@@ -62,7 +62,7 @@ export interface Push {
   /** Prompts only if the user has never answered. */
   ensurePermission: () => Promise<PushPermission>;
   getToken: () => Promise<string>;
-  /** Stops pushes to this device without needing the server, and clears those on display. */
+  /** Stops pushes to this device without our server, and clears those on display. Android needs a network for it. */
   unregisterDevice: () => Promise<void>;
   /** Also reports, once, the tap that launched the app. Returns the function that unsubscribes. */
   subscribeToTaps: (onTap: (data: unknown) => void) => () => void;
@@ -70,6 +70,8 @@ export interface Push {
 
 export interface ConsentBrowser {
   returnTo: 'phone' | 'web';
+  /** Whether a pending `openConsentPage` will return this link. Android also delivers it to the navigator. */
+  isAwaitingLink?: (url: string) => boolean;
   /** Resolves to the return link's parameters, or to null when the result does not come back to this call. */
   openConsentPage: (consentUrl: string) => Promise<{ state?: string; code?: string } | null>;
 }
