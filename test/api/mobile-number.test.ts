@@ -10,7 +10,9 @@ import { test } from '../support/shared-server-test';
 const PHONE = '+15125550142';
 const VERIFICATION = { phone: PHONE, password: SAMPLE_PASSWORD };
 
-const testWithoutSms = isolatedTest.extend({ settings: { TWILIO_ACCOUNT_SID: '' } });
+const testWithoutSms = isolatedTest.extend({
+  settings: { TWILIO_ACCOUNT_SID: '', TWILIO_AUTH_TOKEN: '', TWILIO_FROM: '' },
+});
 const testWithRateLimits = isolatedTest.extend({ settings: { RATE_LIMIT_MULTIPLIER: '1' } });
 
 test('a number is saved only once its texted code is entered', async ({ server, office }) => {

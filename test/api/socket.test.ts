@@ -9,7 +9,7 @@ import { TRY_AGAIN_CLOSE_CODE } from '@dental-shifts/server/realtime/handle-sock
 import { expect, vi } from 'vitest';
 import type { Account } from '../../dev/fixtures/accounts';
 import { applyToShift, postShift } from '../../dev/fixtures/shifts';
-import { listBellItems } from '../support/api-test';
+import { listBellItems, test as isolatedTest } from '../support/api-test';
 import { openConversation } from '../support/conversations';
 import { signIn } from '../support/credentials';
 import { startPeerServer } from '../support/peer-server';
@@ -71,21 +71,19 @@ test("a delegate's write tells the owner's device to refresh", async ({ server, 
   expect(await socket.waitForFrame('refresh')).toEqual({ type: 'refresh' });
 });
 
-test('a message sent through one server reaches a socket on another, masked', async ({
-  server,
-  office,
-  provider,
-  onTestFinished,
-}) => {
-  const secondServer = await startPeerServer(server);
-  onTestFinished(secondServer.stop);
-  const { conversationId } = await openConversation(office, provider);
-  const socket = await connectToChannel(secondServer.url, office, getConversationChannel(conversationId));
+isolatedTest(
+  'a message sent through one server reaches a socket on another, masked',
+  async ({ server, office, provider }) => {
+    const secondServer = await startPeerServer(server);
+    const { conversationId } = await openConversation(office, provider);
+    const socket = await connectToChannel(secondServer.url, office, getConversationChannel(conversationId));
 
-  await provider.call(messagingApi.sendMessage, { conversationId, body: 'call 555 123 4567' });
+    await provider.call(messagingApi.sendMessage, { conversationId, body: 'call 555 123 4567' });
 
-  expect(await socket.waitForFrame('message')).toMatchObject({ message: { conversationId, body: 'call ••••••••••' } });
-});
+    const { message } = await socket.waitForFrame('message').finally(secondServer.stop);
+    expect(message).toMatchObject({ conversationId, body: 'call ••••••••••' });
+  },
+);
 
 test("a removed delegate's socket closes, and nothing more arrives", async ({ server, office, provider }) => {
   const delegate = await server.createDelegate(office);
@@ -133,9 +131,10 @@ test("after the listener's database connection is cut, sockets reconnect and del
 }) => {
   const staleSocket = await connectToChannel(server.url, office);
 
+  // The listener's latest query is its LISTEN or its periodic probe.
   await server.context.pool.query(
-    'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = current_database() AND query = $1',
-    [`LISTEN ${EVENT_CHANNEL}`],
+    'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = current_database() AND query IN ($1, $2)',
+    [`LISTEN ${EVENT_CHANNEL}`, 'SELECT 1'],
   );
 
   expect(await staleSocket.waitForClose()).toBe(TRY_AGAIN_CLOSE_CODE);
