@@ -16,7 +16,7 @@ import { useConnectCalendar } from './use-connect-calendar';
 export function AddToCalendarButton({ bookingId }: { bookingId: string }): ReactNode {
   const sheet = useDisclosure();
   const connection = useApiQuery(calendarApi.getCalendarStatus, {}).data?.connection;
-  const google = useConnectCalendar(sheet.close);
+  const google = useConnectCalendar();
   const download = useMutation({
     mutationFn: async () =>
       saveFile('dental-shift.ics', await fetchApi(calendarApi.downloadCalendarFile, { bookingId })),

@@ -1,6 +1,7 @@
 import { useField } from '@tanstack/react-form';
-import { useEffect, useId, useRef, type ReactNode, type RefObject } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { use, useEffect, useId, useRef, type ReactNode, type RefObject } from 'react';
+import type { HostInstance, StyleProp, ViewStyle } from 'react-native';
+import { ScrollIntoViewContext } from '../../platform/scroll-into-view';
 import { Stack } from '../layout';
 import { Hint, Text } from '../text';
 import type { FieldName, Form } from './use-schema-form';
@@ -25,18 +26,23 @@ interface FormField<Value> {
 }
 
 /** Connects a control to its form. The control takes the ref, so that a failed submission can focus it. */
-export function useFormField<Values, Value, Control extends { focus: () => void }>({
+export function useFormField<Values, Value, Control extends HostInstance>({
   form,
   name,
 }: Pick<FieldProps<Values, Value>, 'form' | 'name'>): [FormField<Value>, RefObject<Control | null>] {
   const { api, getError, focusByName } = form.internals;
   const field = useField({ form: api, name });
   const controlRef = useRef<Control>(null);
+  const scrollIntoView = use(ScrollIntoViewContext);
 
   useEffect(() => {
-    focusByName.set(name, () => controlRef.current?.focus());
+    focusByName.set(name, () => {
+      controlRef.current?.focus();
+      // On a phone only a text input can take the focus.
+      scrollIntoView(controlRef.current);
+    });
     return () => void focusByName.delete(name);
-  }, [focusByName, name]);
+  }, [focusByName, name, scrollIntoView]);
 
   const setValue = (value: Value): void => form.setValues({ [name]: value } as Partial<Values>);
   return [
