@@ -48,7 +48,7 @@ async function expectFailingHealthCheck(server: TestServer) {
   expect((await fetch(`${server.url}/healthz`)).status).toBe(503);
 }
 
-describe('in an outage', () => {
+describe.concurrent('in an outage', () => {
   test('a request gets 503, and succeeds afterwards', async ({ server, proxy }) => {
     proxy.startOutage();
     const duringOutage = await server.staff.send(authApi.getCurrentUser, {});
@@ -73,7 +73,7 @@ describe('in an outage', () => {
   });
 });
 
-describe('after DATABASE_TIMEOUT_MS', () => {
+describe.concurrent('after DATABASE_TIMEOUT_MS', () => {
   test.override({ databaseTimeoutMs: 1000 });
 
   test('a blocked write gets 503, and its request id can be repeated', async ({ server }) => {
