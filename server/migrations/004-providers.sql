@@ -45,8 +45,9 @@ CREATE TABLE provider_profiles (
   skills text[] NOT NULL DEFAULT '{}',
   experience_years integer
 );
-CREATE INDEX ON provider_profiles (origin_cell) INCLUDE (origin_x, origin_y, origin_z, provider_id);
-CREATE INDEX ON provider_profiles (zip_cell) INCLUDE (zip_x, zip_y, zip_z, provider_id);
+CREATE INDEX ON provider_profiles (origin_cell, origin_z) INCLUDE (origin_x, origin_y, provider_id);
+CREATE INDEX ON provider_profiles (origin_cell) WHERE alerts_on_every_match;
+CREATE INDEX ON provider_profiles (zip_cell, zip_z) INCLUDE (zip_x, zip_y, provider_id);
 
 CREATE TYPE license_status AS ENUM ('pending', 'verified', 'rejected', 'expired', 'revoked', 'superseded');
 

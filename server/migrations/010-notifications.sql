@@ -22,6 +22,7 @@ CREATE TABLE notifications (
   UNIQUE (batch_key, user_id)
 );
 CREATE INDEX ON notifications (user_id, created_at, id);
+CREATE INDEX ON notifications (user_id) WHERE read_at IS NULL;
 CREATE INDEX ON notifications (named_user_id) WHERE named_user_id IS NOT NULL;
 
 CREATE TABLE push_tokens (

@@ -1,5 +1,6 @@
 import { DAY_MS, HOUR_MS, addMilliseconds } from '@dental-shifts/domain/duration';
 import type { ServerContext } from '../core/context';
+import { definePreparedQuery, type Bind } from '../core/prepared-query';
 import { hashText } from '../core/secrets';
 import type { Actor } from './actor';
 
@@ -12,20 +13,23 @@ export function calculateSessionExpiry(now: Date, isPersistent: boolean): Date {
   return addMilliseconds(now, isPersistent ? PERSISTENT_IDLE_TIMEOUT_MS : TEMPORARY_IDLE_TIMEOUT_MS);
 }
 
-/** Returns the token's user and extends the session, or returns null for an unknown or expired token. */
-export async function authenticateToken({ preparedDb, services }: ServerContext, token: string): Promise<Actor | null> {
-  const now = services.clock.now();
-  const session = await preparedDb
+const findSessions = definePreparedQuery((db, bind: Bind<{ tokenHash: string }>) =>
+  db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .select(['sessions.id', 'userId', 'isPersistent', 'expiresAt', 'kind', 'officeId', 'suspendedAt'])
-    .where('tokenHash', '=', hashText(token))
-    .executeTakeFirst();
+    .where('tokenHash', '=', bind('tokenHash')),
+);
+
+/** Returns the token's user and extends the session, or returns null for an unknown or expired token. */
+export async function authenticateToken({ db, services }: ServerContext, token: string): Promise<Actor | null> {
+  const now = services.clock.now();
+  const [session] = await findSessions(db, { tokenHash: hashText(token) });
   if (!session || session.expiresAt <= now) return null;
 
   const expiresAt = calculateSessionExpiry(now, session.isPersistent);
   if (expiresAt > addMilliseconds(session.expiresAt, EXTENSION_INTERVAL_MS)) {
-    await preparedDb.updateTable('sessions').set({ expiresAt }).where('id', '=', session.id).execute();
+    await db.updateTable('sessions').set({ expiresAt }).where('id', '=', session.id).execute();
   }
   const { id: sessionId, userId, kind, officeId, suspendedAt } = session;
   return { sessionId, userId, kind, officeId, isSuspended: suspendedAt !== null };

@@ -16,14 +16,14 @@ import { hashText } from './secrets';
 
 const CLIENT_TIMEOUT_MARGIN_MS = 500;
 
+const statementNamesByText = new Map<string, string>();
+
 export type Database = Kysely<DB>;
 export type Row<Table extends keyof DB> = Selectable<DB[Table]>;
 
 export interface DatabaseConnections {
   pool: pg.Pool;
   db: Database;
-  /** Prepares each statement once per connection. For hot reads whose SQL text has few variants. */
-  preparedDb: Database;
 }
 
 // By default pg turns a date into midnight in the server's time zone, and gives a time with seconds.
@@ -57,13 +57,18 @@ export function createPool(databaseUrl: string, options: pg.PoolConfig, onError:
   return pool;
 }
 
-function createKysely(pool: pg.Pool, { isPrepared }: { isPrepared: boolean }): Database {
+/** From now on, each connection parses and plans the statement `text` once instead of on every execution. */
+export function registerPreparedStatement(text: string): void {
+  statementNamesByText.set(text, hashText(text));
+}
+
+function createKysely(pool: pg.Pool): Database {
   const dialectPool: PostgresPool = {
     end: () => pool.end(),
     async connect() {
       const client = await pool.connect();
       const query = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
-        client.query({ text, values, name: isPrepared ? hashText(text) : undefined });
+        client.query({ text, values, name: statementNamesByText.get(text) });
       return { query: query as unknown as PostgresPoolClient['query'], release: () => client.release() };
     },
   };
@@ -81,8 +86,9 @@ export async function evaluateCondition(db: Database, condition: RawBuilder<bool
 export function connectDatabase(config: Config, onConnectionLost: (error: Error) => void): DatabaseConnections {
   const pool = createPool(
     config.DATABASE_URL,
-    { max: config.DATABASE_POOL_SIZE, ...getTimeoutOptions(config.DATABASE_TIMEOUT_MS) },
+    // JIT compilation starts on an overestimated row count, and takes far longer than any query here.
+    { max: config.DATABASE_POOL_SIZE, options: '-c jit=off', ...getTimeoutOptions(config.DATABASE_TIMEOUT_MS) },
     onConnectionLost,
   );
-  return { pool, db: createKysely(pool, { isPrepared: false }), preparedDb: createKysely(pool, { isPrepared: true }) };
+  return { pool, db: createKysely(pool) };
 }

@@ -5,17 +5,22 @@
 import type { Coordinates } from '@dental-shifts/domain/distance';
 import { convertDistance, earthRadius, getDistance, toDeg, toRad } from 'geolib';
 import { sql, type RawBuilder } from 'kysely';
+import type { Value } from '../core/prepared-query';
 
 const CELLS_PER_DEGREE = 2;
 const CELLS_PER_ROW = 360 * CELLS_PER_DEGREE;
 /** geolib's radius, so that the SQL filter agrees with the miles shown. */
 const EARTH_RADIUS_MILES = convertDistance(earthRadius, 'mi');
 
-interface GridPosition {
+type Axis = 'x' | 'y' | 'z';
+
+interface GridPosition extends Record<Axis, number> {
   cell: number;
-  x: number;
-  y: number;
-  z: number;
+}
+
+/** The center's position, and the cosine of the radius. */
+export interface Circle extends GridPosition {
+  minDotProduct: number;
 }
 
 /** The prefix of a table's `cell`, `x`, `y` and `z` columns. */
@@ -68,26 +73,35 @@ export function measureMiles(from: Coordinates, to: Coordinates): number {
   return convertDistance(getDistance([from.longitude, from.latitude], [to.longitude, to.latitude]), 'mi');
 }
 
-function buildDotProduct(columns: PositionColumns, center: Coordinates): RawBuilder<number> {
-  const { x, y, z } = toGridPosition(center);
+export function toCircle(center: Coordinates, radiusMiles: number): Circle {
+  return { minDotProduct: Math.cos(radiusMiles / EARTH_RADIUS_MILES), ...toGridPosition(center) };
+}
+
+function buildDotProduct(columns: PositionColumns, { x, y, z }: Record<Axis, Value<number>>): RawBuilder<number> {
   return sql`(${sql.ref(`${columns}x`)} * ${x} + ${sql.ref(`${columns}y`)} * ${y} + ${sql.ref(`${columns}z`)} * ${z})`;
 }
 
 /** SQL: the row's great-circle distance from `center`. */
 export function buildMilesFrom(columns: PositionColumns, center: Coordinates): RawBuilder<number> {
-  return sql`(acos(least(1, ${buildDotProduct(columns, center)})) * ${sql.lit(EARTH_RADIUS_MILES)})`;
+  return sql`(acos(least(1, ${buildDotProduct(columns, toGridPosition(center))})) * ${sql.lit(EARTH_RADIUS_MILES)})`;
 }
 
 /** SQL: the exact distance test alone, for a query that seeks to the cells itself. */
 export function isInsideCircle(
   columns: PositionColumns,
-  center: Coordinates,
-  radiusMiles: number,
+  circle: Record<Axis | 'minDotProduct', Value<number>>,
 ): RawBuilder<boolean> {
-  return sql`${buildDotProduct(columns, center)} >= ${Math.cos(radiusMiles / EARTH_RADIUS_MILES)}`;
+  return sql`${buildDotProduct(columns, circle)} >= ${circle.minDotProduct}`;
 }
 
-/** SQL: the row is within `radiusMiles` of `center`, in a form that can use an index on the cell. */
+/** SQL: the row is within `radiusMiles` of `center`, in a form that can use an index on the cell and z. */
 export function isWithinMiles(columns: PositionColumns, center: Coordinates, radiusMiles: number): RawBuilder<boolean> {
-  return sql`(${sql.ref(`${columns}cell`)} = ANY(${listCellsWithin(center, radiusMiles)}) AND ${isInsideCircle(columns, center, radiusMiles)})`;
+  const circle = toCircle(center, radiusMiles);
+  // No coordinate of two unit vectors differs by more than the angle between them.
+  const radiusRadians = radiusMiles / EARTH_RADIUS_MILES;
+  return sql`(
+    ${sql.ref(`${columns}cell`)} = ANY(${listCellsWithin(center, radiusMiles)})
+    AND ${sql.ref(`${columns}z`)} BETWEEN ${circle.z - radiusRadians} AND ${circle.z + radiusRadians}
+    AND ${isInsideCircle(columns, circle)}
+  )`;
 }

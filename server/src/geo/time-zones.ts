@@ -1,7 +1,15 @@
 import { find } from 'geo-tz';
 import type { Coordinates } from '@dental-shifts/domain/distance';
+import { MINUTE_MS } from '@dental-shifts/domain/duration';
 import { DateTime } from 'luxon';
 
+interface LocalTime {
+  epochMinute: number;
+  date: string;
+  clockTime: string;
+}
+
+const lastLocalTimesByTimeZone = new Map<string, LocalTime>();
 const labelsByTimeZone = new Map<string, string>();
 
 export function findTimeZone({ latitude, longitude }: Coordinates): string {
@@ -20,12 +28,24 @@ export function toInstant(localDate: string, clockTime: string, timeZone: string
   return DateTime.fromISO(`${localDate}T${clockTime}`, { zone: timeZone }).toJSDate();
 }
 
+/** A list asks for the same instant on every row, and a conversion is slow, so each zone's last result is kept. */
+function toLocalTime(instant: Date, timeZone: string): LocalTime {
+  const epochMinute = Math.floor(instant.getTime() / MINUTE_MS);
+  let localTime = lastLocalTimesByTimeZone.get(timeZone);
+  if (localTime?.epochMinute !== epochMinute) {
+    const dateTime = DateTime.fromJSDate(instant, { zone: timeZone });
+    localTime = { epochMinute, date: dateTime.toFormat('yyyy-MM-dd'), clockTime: dateTime.toFormat('HH:mm') };
+    lastLocalTimesByTimeZone.set(timeZone, localTime);
+  }
+  return localTime;
+}
+
 export function getDateInZone(instant: Date, timeZone: string): string {
-  return DateTime.fromJSDate(instant, { zone: timeZone }).toFormat('yyyy-MM-dd');
+  return toLocalTime(instant, timeZone).date;
 }
 
 export function getClockTimeInZone(instant: Date, timeZone: string): string {
-  return DateTime.fromJSDate(instant, { zone: timeZone }).toFormat('HH:mm');
+  return toLocalTime(instant, timeZone).clockTime;
 }
 
 /** "CT" for America/Chicago. Cached, because creating a formatter is slow. */

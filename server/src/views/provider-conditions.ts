@@ -1,11 +1,10 @@
 /** SQL conditions on providers, for queries that select many of them at once. */
 import { getWeekday } from '@dental-shifts/domain/local-date';
-import { sql, type Expression, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Database, Row } from '../core/database';
 import type { DB } from '../core/database-types';
+import type { Value } from '../core/prepared-query';
 import { buildMilesFrom } from '../geo/grid';
-
-type Value<T> = T | Expression<T>;
 
 export const PROVIDER_ID = sql.ref<string>('providers.id');
 
@@ -18,6 +17,11 @@ export type ProviderQuery<Output = object> = SelectQueryBuilder<DB, 'providers' 
 /** Either side has blocked the other. */
 export function isBlockedPair(providerId: Value<string>, officeId: Value<string>): RawBuilder<boolean> {
   return sql`EXISTS (SELECT FROM blocks WHERE blocks.provider_id = ${providerId} AND blocks.office_id = ${officeId})`;
+}
+
+/** The offices for which `isBlockedPair` holds. It is read once per query instead of once per row. */
+export function buildBlockedOfficeIds(providerId: Value<string>): RawBuilder<string[]> {
+  return sql`ARRAY(SELECT office_id FROM blocks WHERE blocks.provider_id = ${providerId})`;
 }
 
 export function isFavorite(providerId: Value<string>, officeId: Value<string>): RawBuilder<boolean> {

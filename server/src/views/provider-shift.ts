@@ -4,6 +4,7 @@ import type { ProviderShift } from '@dental-shifts/domain/marketplace/api';
 import { applyOffer } from '@dental-shifts/domain/shifts/terms';
 import { sql } from 'kysely';
 import type { Database, Row } from '../core/database';
+import type { Value } from '../core/prepared-query';
 import { measureMiles } from '../geo/grid';
 import { hasOverlappingBooking } from './provider-conditions';
 import { selectShiftSummaries, toShiftSummary, type ShiftSummaryQuery, type ShiftSummaryRow } from './shift-summary';
@@ -29,7 +30,7 @@ export function chooseOrigin(profile: SavedOrigin, { latitude, longitude }: Part
 }
 
 /** Shift summaries with the provider's own application and booking. */
-export function selectProviderShifts(db: Database, providerId: string): ShiftSummaryQuery<ProviderShiftRow> {
+export function selectProviderShifts(db: Database, providerId: Value<string>): ShiftSummaryQuery<ProviderShiftRow> {
   const postedPeriod = { arrivesAt: sql.ref<Date>('shifts.arrivesAt'), endsAt: sql.ref<Date>('shifts.endsAt') };
   return selectShiftSummaries(db, { userId: providerId, officeId: null }).select([
     'shifts.latitude',

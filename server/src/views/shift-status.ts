@@ -2,6 +2,7 @@ import { ApiError } from '@dental-shifts/domain/errors';
 import { CLOSED_SHIFT_MESSAGES, type ShiftStatus } from '@dental-shifts/domain/shifts/shift-summary';
 import { sql, type RawBuilder } from 'kysely';
 import type { Row } from '../core/database';
+import type { Value } from '../core/prepared-query';
 
 type ShiftState = Pick<Row<'shifts'>, 'status' | 'endsAt'>;
 
@@ -11,7 +12,7 @@ export function getShiftStatus(shift: ShiftState, now: Date): ShiftStatus {
 }
 
 /** SQL on `shifts`: `getShiftStatus` is 'open'. The status is a literal, so that the partial indexes apply. */
-export function isShiftOpen(now: Date): RawBuilder<boolean> {
+export function isShiftOpen(now: Value<Date>): RawBuilder<boolean> {
   return sql`(shifts.status = 'open' AND shifts.ends_at > ${now})`;
 }
 

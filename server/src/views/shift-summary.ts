@@ -1,9 +1,9 @@
 import { pickAddress } from '@dental-shifts/domain/address';
 import type { ShiftSummary } from '@dental-shifts/domain/shifts/shift-summary';
 import { sql, type Nullable, type SelectQueryBuilder } from 'kysely';
-import type { Viewer } from '../access/actor';
 import type { Database, Row } from '../core/database';
 import type { DB } from '../core/database-types';
+import type { Value } from '../core/prepared-query';
 import { getDateInZone, getTimeZoneLabel } from '../geo/time-zones';
 import { getShiftStatus } from './shift-status';
 
@@ -48,7 +48,10 @@ export type ShiftSummaryQuery<Output = ShiftSummaryRow> = SelectQueryBuilder<
  * The base of every query that shows shifts. `bookings` is the shift's live booking if `viewer` is a party to it.
  * Its terms then replace the posted ones; for anyone else, negotiated terms stay private.
  */
-export function selectShiftSummaries(db: Database, viewer: Viewer): ShiftSummaryQuery {
+export function selectShiftSummaries(
+  db: Database,
+  viewer: { userId: Value<string>; officeId: string | null },
+): ShiftSummaryQuery {
   return db
     .selectFrom('shifts')
     .innerJoin('offices', 'offices.id', 'shifts.officeId')
@@ -57,7 +60,12 @@ export function selectShiftSummaries(db: Database, viewer: Viewer): ShiftSummary
       join
         .onRef('bookings.shiftId', '=', 'shifts.id')
         .on('bookings.status', '<>', sql.lit('cancelled'))
-        .on(viewer.officeId ? 'bookings.officeId' : 'bookings.providerId', '=', viewer.officeId ?? viewer.userId),
+        // With "=", the planner may read the viewer's whole booking history through the index on this column.
+        .on(
+          viewer.officeId ? 'bookings.officeId' : 'bookings.providerId',
+          'is not distinct from',
+          viewer.officeId ?? viewer.userId,
+        ),
     )
     .select(SHIFT_COLUMNS.map((column) => `shifts.${column}` as const))
     .select(({ fn }) => [

@@ -1,10 +1,11 @@
 import { browseApi } from '@dental-shifts/domain/browse/api';
 import { MAX_COMMUTE_MILES } from '@dental-shifts/domain/distance';
 import { MAX_PINGS_PER_REQUEST } from '@dental-shifts/domain/pings/api';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { loadOwnShift } from '../../access/shifts';
+import type { Database, Row } from '../../core/database';
 import { defineRoute } from '../../core/route';
-import { buildMilesFrom, isWithinMiles } from '../../geo/grid';
+import { isWithinMiles } from '../../geo/grid';
 import {
   PROVIDER_ID,
   hasStandingApplication,
@@ -12,8 +13,40 @@ import {
   isEligibleFor,
   isFavorite,
   selectReachableProviders,
+  type ProviderQuery,
 } from '../../views/provider-conditions';
-import { loadProviderSummaries } from '../../views/provider-summary';
+import { buildWholeMilesFrom, loadProviderSummaries } from '../../views/provider-summary';
+import { findNearestProviders } from './find-nearest-providers';
+
+const MAX_RELIABILITY = 100;
+/** Affects only speed. Where this radius cannot fill the list, ranking the whole commuting area is cheap. */
+const SHORTLIST_RADIUS_MILES = 25;
+
+function selectSuitableProviders(db: Database, shift: Row<'shifts'>): ProviderQuery {
+  return selectReachableProviders(db, shift.officeId)
+    .where(isEligibleFor(shift))
+    .where(isAvailableFor(shift))
+    .where((eb) => eb.not(hasStandingApplication(PROVIDER_ID, shift.id)));
+}
+
+/**
+ * SQL: the provider could be among the suggestions. When the nearest fully reliable providers fill the list, only
+ * the office's favorites and past workers can outrank them, so the rest of the metro need not be ranked.
+ */
+async function buildShortlistCondition(db: Database, shift: Row<'shifts'>): Promise<RawBuilder<boolean>> {
+  const nearest = await findNearestProviders(db, {
+    candidates: selectSuitableProviders(db, shift).where('reliability', '=', MAX_RELIABILITY),
+    center: shift,
+    maxMiles: SHORTLIST_RADIUS_MILES,
+    limit: MAX_PINGS_PER_REQUEST,
+  });
+  if (nearest.length < MAX_PINGS_PER_REQUEST)
+    return isWithinMiles('provider_profiles.origin_', shift, MAX_COMMUTE_MILES);
+  return sql`provider_profiles.provider_id = ANY(${nearest.map(({ id }) => id)} || ARRAY(
+    SELECT provider_id FROM favorites WHERE office_id = ${shift.officeId}
+    UNION SELECT provider_id FROM bookings WHERE office_id = ${shift.officeId} AND status = 'completed'
+  ))`;
+}
 
 export const suggestProviders = defineRoute(browseApi.suggestProviders, async ({ db, actor }, { shiftId }) => {
   const shift = await loadOwnShift(db, actor, shiftId);
@@ -24,7 +57,7 @@ export const suggestProviders = defineRoute(browseApi.suggestProviders, async ({
     .where('status', '=', 'completed')
     .groupBy('providerId');
 
-  const rows = await selectReachableProviders(db, actor.officeId)
+  const rows = await selectSuitableProviders(db, shift)
     .leftJoin(pastWork.as('pastWork'), 'pastWork.providerId', 'providers.id')
     .select([
       'providers.id',
@@ -33,14 +66,11 @@ export const suggestProviders = defineRoute(browseApi.suggestProviders, async ({
         'isPinged',
       ),
     ])
-    .where(isWithinMiles('provider_profiles.origin_', shift, MAX_COMMUTE_MILES))
-    .where(isEligibleFor(shift))
-    .where(isAvailableFor(shift))
-    .where((eb) => eb.not(hasStandingApplication(PROVIDER_ID, shiftId)))
+    .where(await buildShortlistCondition(db, shift))
     .orderBy(isFavorite(PROVIDER_ID, actor.officeId), 'desc')
     .orderBy('pastWork.shiftCount', (order) => order.desc().nullsLast())
     .orderBy('reliability', 'desc')
-    .orderBy(buildMilesFrom('provider_profiles.zip_', shift))
+    .orderBy(buildWholeMilesFrom(shift))
     .orderBy('providers.id')
     .limit(MAX_PINGS_PER_REQUEST)
     .execute();
