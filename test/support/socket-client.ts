@@ -4,8 +4,6 @@ import { WebSocket } from 'ws';
 
 const FRAME_TIMEOUT_MS = 20_000;
 
-export type SocketClient = Awaited<ReturnType<typeof connectSocket>>;
-
 /** Opens the server's WebSocket, and sends the `authenticate` frame if `token` is given. Stopping the server closes it. */
 export async function connectSocket(serverUrl: string, token?: string) {
   const webSocket = new WebSocket(serverUrl + SOCKET_PATH);
