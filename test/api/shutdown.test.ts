@@ -48,3 +48,17 @@ test('a running job completes and leaves the queue', ({ server }) =>
 
     expect(await runQuery(getDatabaseName(databaseUrl), 'SELECT id FROM graphile_worker.jobs')).toEqual([]);
   }, process.env.TEST_TEMPLATE_DATABASE));
+
+test('a server that stops during a backlog leaves no job locked', ({ server }) =>
+  withTemporaryDatabase(async (databaseUrl) => {
+    const databaseName = getDatabaseName(databaseUrl);
+    await runQuery(databaseName, `SELECT graphile_worker.add_job('purge-rate-limits') FROM generate_series(1, 500)`);
+
+    for (let restartCount = 0; restartCount < 4; restartCount++) {
+      const peer = await startPeerServer(server, { DATABASE_URL: databaseUrl });
+      await fetch(`${peer.url}/healthz`);
+      await peer.stop();
+    }
+
+    expect(await runQuery(databaseName, 'SELECT id FROM graphile_worker.jobs WHERE locked_at IS NOT NULL')).toEqual([]);
+  }, process.env.TEST_TEMPLATE_DATABASE));

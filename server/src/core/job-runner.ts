@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE_MS } from '@dental-shifts/domain/duration';
 import { Logger, parseCronItems, run, type Task } from 'graphile-worker';
 import { sql } from 'kysely';
@@ -11,6 +12,7 @@ import { purgeRateLimits } from './rate-limit';
 import { purgeRequestLog, runTransaction } from './transact';
 
 const JOB_CONCURRENCY = 4;
+const POOL_POLL_INTERVAL_MS = 10;
 const JOB_TIMEOUT_MS = 2 * MINUTE_MS;
 /** Ahead of other jobs. Each tick moves a waiting sweep to the end of the queue, so in a backlog it would never run. */
 const SWEEP_PRIORITY = -1;
@@ -89,6 +91,8 @@ export async function startJobRunner(server: ServerContext, features: Feature[])
     },
     async stop() {
       await runner.stop();
+      // The last results may still be waiting for a connection. `end` would drop them, and their jobs would run again.
+      while (pool.waitingCount > 0) await sleep(POOL_POLL_INTERVAL_MS);
       await pool.end();
     },
   };
