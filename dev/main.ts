@@ -5,7 +5,7 @@ import { SAMPLE_PASSWORD } from './fixtures/accounts';
 import { startInbox } from './inbox/start-inbox';
 import { prepareDatabase } from './prepare-database';
 import { SAMPLE_ACCOUNTS } from './sample-data/sample-accounts';
-import { API_URL, APP_PORT, APP_URL, DEV_SETTINGS, INBOX_URL } from './settings';
+import { API_URL, APP_PORT, APP_URL, DEV_HOST, DEV_SETTINGS, INBOX_URL } from './settings';
 import { startStandIns } from './stand-ins/start-stand-ins';
 
 /** Without these, Expo downloads DevTools, advertises itself on the network and opens a browser. */
@@ -25,7 +25,7 @@ const { result } = concurrently(
     },
     {
       name: 'app',
-      command: `expo start --localhost --port ${APP_PORT}`,
+      command: `expo start ${DEV_HOST === 'localhost' ? '--localhost' : '--lan'} --port ${APP_PORT}`,
       cwd: 'app',
       env: { ...EXPO_ENVIRONMENT, EXPO_PUBLIC_API_URL: API_URL },
     },

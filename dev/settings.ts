@@ -7,7 +7,10 @@ export const API_PORT = 3000;
 export const INBOX_PORT = 3001;
 export const APP_PORT = 8081;
 
-export const API_URL = `http://localhost:${API_PORT}`;
+/** Set to this computer's address on the local network to let a phone reach the API and Metro. */
+export const DEV_HOST = process.env.DEV_HOST ?? 'localhost';
+
+export const API_URL = `http://${DEV_HOST}:${API_PORT}`;
 export const INBOX_URL = `http://localhost:${INBOX_PORT}`;
 export const APP_URL = `http://localhost:${APP_PORT}`;
 
@@ -19,7 +22,7 @@ export const DATA_DIRECTORY = join(
 
 export const DEV_SETTINGS: Settings = {
   DATABASE_URL: DEV_DATABASE_URL,
-  HOST: 'localhost',
+  HOST: DEV_HOST,
   PORT: String(API_PORT),
   PUBLIC_URL: API_URL,
   APP_URL,

@@ -1,6 +1,6 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps, type ViewStyle } from 'react-native';
-import { FONT_FAMILY, RADIUS, TYPE_SCALE, useColors } from './theme';
+import { FONT_FAMILY, MAX_FONT_SCALE, RADIUS, TYPE_SCALE, useColors } from './theme';
 
 export interface InputProps extends TextInputProps {
   isInvalid?: boolean;
@@ -29,6 +29,7 @@ export function Input({ isInvalid, accessory, boxStyle, style, onFocus, onBlur, 
     <View style={[useFieldBoxStyle(isInvalid, isFocused), boxStyle]}>
       <TextInput
         {...props}
+        maxFontSizeMultiplier={MAX_FONT_SCALE.default}
         aria-invalid={isInvalid}
         placeholderTextColor={colors.muted}
         style={[styles.input, { color: colors.text }, accessory ? styles.beforeAccessory : null, style]}

@@ -1,13 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { PagedQuery } from '../core/queries';
-import { useIsOnline } from '../core/use-is-online';
 import { EmptyState, type EmptyStateProps } from './empty-state';
 import { Stack } from './layout';
 import { QueryView } from './query-view';
 import { useColors } from './theme';
+import { usePullToRefresh } from './use-pull-to-refresh';
 
 interface PagedListProps<Item> {
   query: PagedQuery<Item>;
@@ -19,20 +19,17 @@ interface PagedListProps<Item> {
 }
 
 export function loadNextPage(query: PagedQuery<unknown>): void {
-  if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+  if (!query.hasNextPage || query.isFetchingNextPage) return;
+  // By default the next page would cancel a refetch in flight, and the loaded pages would stay stale.
+  const refetch = query.isFetching ? query.refetch({ cancelRefetch: false }) : Promise.resolve();
+  void refetch.then(() => query.fetchNextPage({ cancelRefetch: false }));
 }
 
 /** A virtualized list that loads the next page near its end, and refreshes when pulled. */
 export function PagedList<Item>({ query, getKey, renderItem, empty, footer }: PagedListProps<Item>): ReactNode {
   const colors = useColors();
-  const isOnline = useIsOnline();
   const paddingBottom = useSafeAreaInsets().bottom + 12;
-  const [isPulled, setIsPulled] = useState(false);
-
-  function refreshList(): void {
-    setIsPulled(true);
-    void query.refetch().finally(() => setIsPulled(false));
-  }
+  const refreshControl = usePullToRefresh(query.refetch);
 
   return (
     <QueryView query={query}>
@@ -52,8 +49,7 @@ export function PagedList<Item>({ query, getKey, renderItem, empty, footer }: Pa
           }
           onEndReached={() => loadNextPage(query)}
           onEndReachedThreshold={1}
-          onRefresh={refreshList}
-          refreshing={isPulled && isOnline}
+          refreshControl={refreshControl}
           // Otherwise a row that arrives at the top would appear above the visible area.
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"

@@ -1,14 +1,17 @@
 import { useIsFocused } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, type ReactNode } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ScrollViewProps, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppNavigation } from '../core/navigation';
+import { refreshApiQueries } from '../core/queries';
 import { Keyboard } from '../platform/keyboard';
 import { IconButton } from './button';
 import { Row, Stack } from './layout';
 import { OfflineBanner } from './offline-banner';
 import { Heading, Hint } from './text';
 import { useColors, useIsWide } from './theme';
+import { usePullToRefresh } from './use-pull-to-refresh';
 
 const MAX_WIDTHS = { form: 544, readable: 744, full: 1280 };
 
@@ -88,11 +91,18 @@ function Frame(props: FrameProps): ReactNode {
   );
 }
 
-/** A screen whose content scrolls. */
+/** A screen whose content scrolls. Unless it is a form, it refreshes when pulled. */
 export function Screen({ children, ...props }: FrameProps): ReactNode {
+  const queryClient = useQueryClient();
+  const refreshControl = usePullToRefresh(() => refreshApiQueries(queryClient));
   return (
     <Frame {...props}>
-      <ScrollArea style={useColumnStyle(props.width)}>{children}</ScrollArea>
+      <ScrollArea
+        style={useColumnStyle(props.width)}
+        refreshControl={props.width === 'form' ? undefined : refreshControl}
+      >
+        {children}
+      </ScrollArea>
     </Frame>
   );
 }
@@ -108,11 +118,16 @@ export function ListScreen({ children, ...props }: FrameProps): ReactNode {
   );
 }
 
-export function ScrollArea({ style, children }: { style?: ViewStyle; children: ReactNode }): ReactNode {
+export function ScrollArea({
+  style,
+  refreshControl,
+  children,
+}: Pick<ScrollViewProps, 'style' | 'refreshControl' | 'children'>): ReactNode {
   const paddingBottom = useSafeAreaInsets().bottom + 24;
   return (
     <Keyboard.ScrollView
       keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
       contentContainerStyle={[styles.scrollContent, { paddingBottom }, style]}
     >
       {children}

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useId, type ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -31,7 +32,12 @@ export interface SheetProps {
 }
 
 /** A bottom sheet when narrow and a dialog when wide. It is open while mounted; Escape and Android's Back close it. */
-export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNode {
+export function Sheet(props: SheetProps): ReactNode {
+  // A modal belongs to the window, so it would stay above a screen that a tapped push or a link opens.
+  return useIsFocused() && <SheetModal {...props} />;
+}
+
+function SheetModal({ title, onClose, footer, children }: SheetProps): ReactNode {
   const colors = useColors();
   const isWide = useIsWide();
   const insets = useSafeAreaInsets();
@@ -58,9 +64,10 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNo
       >
         <Stack
           gap={0}
+          onAccessibilityEscape={onClose}
           style={[
             styles.panel,
-            isWide ? styles.dialog : { paddingBottom: insets.bottom },
+            isWide ? [styles.dialog, { marginBottom: insets.bottom + 24 }] : { paddingBottom: insets.bottom },
             { backgroundColor: colors.surface },
           ]}
         >
@@ -85,7 +92,7 @@ const styles = StyleSheet.create({
   backdrop: { flex: 1, alignItems: 'center' },
   // The panel comes before the backdrop's button in the tree, so that it gets the initial focus.
   panel: { zIndex: 1, width: '100%', maxWidth: 640, flexShrink: 1, borderTopLeftRadius: 24, borderTopRightRadius: 24 },
-  dialog: { maxWidth: 480, marginBottom: 24, padding: 8, borderRadius: 24 },
+  dialog: { maxWidth: 480, padding: 8, borderRadius: 24 },
   header: { paddingLeft: 16, paddingRight: 8, paddingTop: 12 },
   content: { gap: 12, padding: 16, paddingTop: 4 },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { FONT_FAMILY, TYPE_SCALE, useColors, type ColorName } from './theme';
+import { FONT_FAMILY, MAX_FONT_SCALE, TYPE_SCALE, useColors, type ColorName } from './theme';
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof TYPE_SCALE;
@@ -20,6 +20,7 @@ export function Text({
   const colors = useColors();
   return (
     <NativeText
+      maxFontSizeMultiplier={variant === 'title' ? MAX_FONT_SCALE.title : MAX_FONT_SCALE.default}
       {...props}
       style={[
         { fontFamily: FONT_FAMILY, color: colors[color], flexShrink: 1 },

@@ -62,6 +62,9 @@ export const TYPE_SCALE = {
   caption: { fontSize: 12, lineHeight: 16, fontWeight: '400' },
 } as const;
 
+/** iOS scales text up to 3.6 times, at which a fixed header and footer would leave no room for the content. */
+export const MAX_FONT_SCALE = { title: 1.5, default: 2 };
+
 const WIDE_MIN_WIDTH = 800;
 const SPLIT_MIN_WIDTH = 1100;
 

@@ -8,8 +8,10 @@ export type ReliabilityReason = z.infer<typeof reliabilityReasonSchema>;
 /** A no-show costs more than any cancellation, so that cancelling is always the better choice. */
 export const RELIABILITY_POINTS = { completed: 2, cancelled: -10, cancelledLate: -20, noShow: -30 } as const;
 
+export const MAX_RELIABILITY = 100;
+
 export function addReliabilityPoints(reliability: number, points: number): number {
-  return Math.min(100, Math.max(0, reliability + points));
+  return Math.min(MAX_RELIABILITY, Math.max(0, reliability + points));
 }
 
 /** By elapsed time. Exactly 24 hours before the start is late. */
