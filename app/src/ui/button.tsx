@@ -95,7 +95,7 @@ export function IconButton({ label, icon, onPress, color, isDisabled, children }
 const styles = StyleSheet.create({
   button: {
     minHeight: 48,
-    paddingHorizontal: 18,
+    paddingHorizontal: 16,
     paddingVertical: 8,
     gap: 8,
     flexDirection: 'row',
@@ -103,7 +103,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADIUS.control,
   },
-  compact: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 14 },
+  compact: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 12 },
   bare: { minWidth: MIN_TOUCH_SIZE, paddingHorizontal: 4 },
   spinnerAsIcon: { width: 18, height: 18 },
   hidden: { opacity: 0 },

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View, type FlexAlignType, type ViewProps } from 'react-native';
+import { StyleSheet, View, type FlexAlignType, type ViewProps } from 'react-native';
 import { RADIUS, useColors, type Space } from './theme';
 
 interface StackProps extends ViewProps {
@@ -38,22 +38,14 @@ export function Row({ isWrapping, isSpread, style, ...props }: RowProps): ReactN
 export function Card({ style, ...props }: StackProps): ReactNode {
   const colors = useColors();
   return (
-    <Stack
-      {...props}
-      style={[
-        {
-          padding: 16,
-          borderRadius: RADIUS.card,
-          borderWidth: 1,
-          borderColor: colors.hairline,
-          backgroundColor: colors.surface,
-        },
-        style,
-      ]}
-    />
+    <Stack {...props} style={[styles.card, { borderColor: colors.hairline, backgroundColor: colors.surface }, style]} />
   );
 }
 
 export function Divider(): ReactNode {
   return <View style={{ height: 1, backgroundColor: useColors().hairline }} />;
 }
+
+const styles = StyleSheet.create({
+  card: { padding: 16, borderRadius: RADIUS.card, borderWidth: 1 },
+});

@@ -13,6 +13,8 @@ import { Heading, Hint } from './text';
 import { useColors, useIsWide } from './theme';
 import { usePullToRefresh } from './use-pull-to-refresh';
 
+/** A longer title would take several lines of a phone's screen at the large size. */
+const MAX_LARGE_TITLE_LENGTH = 20;
 const MAX_WIDTHS = { form: 544, readable: 744, full: 1280 };
 
 export interface FrameProps {
@@ -31,12 +33,13 @@ function Header({ title, subtitle, isRoot, headerActions }: FrameProps): ReactNo
   const navigation = useAppNavigation();
   const isWide = useIsWide();
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
-  const variant = isWide ? 'heading' : 'subheading';
+  const rootVariant = isWide || title.length <= MAX_LARGE_TITLE_LENGTH ? 'title' : 'heading';
+  const stackVariant = isWide ? 'heading' : 'subheading';
   return (
     <Row gap={isRoot ? 12 : 0} style={[styles.header, !isRoot && styles.headerWithBack]}>
       {!isRoot && <IconButton label="Back" icon="back" onPress={() => navigation.goBack()} />}
       <Stack gap={0} isFlexible>
-        <Heading level={1} variant={isRoot ? 'title' : variant} numberOfLines={isRoot ? 3 : 1}>
+        <Heading level={1} variant={isRoot ? rootVariant : stackVariant} numberOfLines={isRoot ? 3 : 1}>
           {title}
         </Heading>
         {subtitle ? <Hint>{subtitle}</Hint> : null}
