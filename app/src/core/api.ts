@@ -4,6 +4,7 @@ import { assertSuccess, decodeResponse, encodeRequest } from '@dental-shifts/dom
 import { environment } from '../platform/environment';
 import { ensureGuestToken } from './guest-token';
 import { clearSession, getSession } from './session';
+import { showToast } from './toasts';
 
 const REQUEST_TIMEOUT_MS = 20_000;
 const UPLOAD_TIMEOUT_MS = 180_000;
@@ -47,7 +48,10 @@ export async function fetchApi<E extends Endpoint>(
     .catch(rethrowNetworkError)
     .finally(() => clearTimeout(timer));
 
-  if (response.status === 401 && token === getSession()?.token) void clearSession();
+  if (response.status === 401 && token && token === getSession()?.token) {
+    showToast('You were signed out', 'error');
+    void clearSession();
+  }
   await assertSuccess(response);
   return response;
 }
@@ -63,6 +67,10 @@ export async function callApi<E extends Endpoint>(
 /** The request may not have been processed, and repeating it may succeed. */
 export function isUnavailableError(error: unknown): boolean {
   return error instanceof ApiError && error.code === 'unavailable';
+}
+
+export function isNotFoundError(error: unknown): boolean {
+  return error instanceof ApiError && error.code === 'notFound';
 }
 
 export function shouldRetry(failureCount: number, error: Error): boolean {

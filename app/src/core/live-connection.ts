@@ -12,11 +12,29 @@ const SILENCE_TIMEOUT_MS = 2 * HEARTBEAT_INTERVAL_MS;
 const MIN_RECONNECT_DELAY_MS = 500;
 const MAX_RECONNECT_DELAY_MS = 15_000;
 
+/** What may be out of date. */
+export type ChangeScope = 'messages' | 'all';
+
+function getChangeScope(frame: ServerFrame): ChangeScope | null {
+  switch (frame.type) {
+    case 'heartbeat':
+      return null;
+    case 'message':
+      return 'messages';
+    case 'subscribed':
+      // Catches up on what happened before the subscription. The user's channel also reports every new message.
+      return frame.channel.startsWith('user.') ? 'all' : null;
+    default:
+      return 'all';
+  }
+}
+
 /** The socket to the server. It calls `onChange` whenever the screen may be out of date, and polls while disconnected. */
 export class LiveConnection {
   private readonly channels = new Set<string>();
   private socket: WebSocket | null = null;
   private isLive = false;
+  private lastFrameAtMs = 0;
   private failureCount = 0;
   /** Waits for the next frame while a socket exists, and for the next attempt otherwise. */
   private reconnectTimer?: ReturnType<typeof setTimeout>;
@@ -24,12 +42,12 @@ export class LiveConnection {
 
   constructor(
     private readonly token: string,
-    private readonly onChange: () => void,
+    private readonly onChange: (scope: ChangeScope) => void,
   ) {}
 
   start(): void {
     this.pollTimer = setInterval(() => {
-      if (!this.isLive) this.onChange();
+      if (!this.isLive) this.onChange('all');
     }, POLL_INTERVAL_MS);
     this.reconnect();
   }
@@ -49,6 +67,11 @@ export class LiveConnection {
     };
   }
 
+  /** Timers stop in the background, so on return a socket can look open although it missed its heartbeat. */
+  reconnectIfSilent(): void {
+    if (!this.isLive || Date.now() - this.lastFrameAtMs > HEARTBEAT_INTERVAL_MS) this.reconnect();
+  }
+
   reconnect(): void {
     this.closeSocket();
     this.socket = new WebSocket(environment.apiUrl.replace(/^http/, 'ws') + SOCKET_PATH);
@@ -63,18 +86,19 @@ export class LiveConnection {
     for (const channel of this.channels) this.sendFrame({ type: 'subscribe', channel });
   }
 
-  /** `subscribed` counts as a change too, which catches up on whatever happened before the subscription. */
   private handleFrame(frame: ServerFrame): void {
     this.isLive = true;
     this.failureCount = 0;
     this.scheduleReconnect(SILENCE_TIMEOUT_MS);
-    if (frame.type !== 'heartbeat') this.onChange();
+    this.lastFrameAtMs = Date.now();
+    const scope = getChangeScope(frame);
+    if (scope) this.onChange(scope);
   }
 
   private handleClose(code: number): void {
     this.isLive = false;
     // The refetch finds out whether the session ended or the account was suspended.
-    if (code === UNAUTHENTICATED_CLOSE_CODE) this.onChange();
+    if (code === UNAUTHENTICATED_CLOSE_CODE) this.onChange('all');
     const delayMs = Math.min(MAX_RECONNECT_DELAY_MS, MIN_RECONNECT_DELAY_MS * 2 ** this.failureCount++);
     // The jitter keeps a restarted server's clients from all returning at once.
     this.scheduleReconnect(delayMs * (1 + Math.random()));

@@ -1,8 +1,9 @@
 import { getUserChannel } from '@dental-shifts/domain/channels';
+import { messagingApi } from '@dental-shifts/domain/messaging/api';
 import { useFocusEffect } from '@react-navigation/native';
 import { focusManager, onlineManager, useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { createContext, use, useCallback, useEffect, useState, type ReactNode } from 'react';
-import { LiveConnection } from './live-connection';
+import { LiveConnection, type ChangeScope } from './live-connection';
 import { refreshApiQueries } from './queries';
 
 /** One command can send several frames, which need only one refresh. */
@@ -11,10 +12,16 @@ const REFRESH_DELAY_MS = 25;
 const LiveConnectionContext = createContext<LiveConnection | null>(null);
 
 function createConnection(token: string, queryClient: QueryClient): LiveConnection {
-  let refreshTimer: ReturnType<typeof setTimeout> | undefined;
-  return new LiveConnection(token, () => {
-    clearTimeout(refreshTimer);
-    refreshTimer = setTimeout(() => void refreshApiQueries(queryClient), REFRESH_DELAY_MS);
+  const pendingScopes = new Set<ChangeScope>();
+
+  function refreshPendingScopes(): void {
+    void refreshApiQueries(queryClient, pendingScopes.has('all') ? undefined : messagingApi.listMessages);
+    pendingScopes.clear();
+  }
+
+  return new LiveConnection(token, (scope) => {
+    if (pendingScopes.size === 0) setTimeout(refreshPendingScopes, REFRESH_DELAY_MS);
+    pendingScopes.add(scope);
   });
 }
 
@@ -31,12 +38,10 @@ export function LiveUpdatesProvider({
   const [connection] = useState(() => createConnection(token, queryClient));
 
   useEffect(() => {
-    // After a spell in the background or offline, a socket can look open although it is dead.
-    const reconnectIf = (isActive: boolean): void => (isActive ? connection.reconnect() : undefined);
     const unsubscribers = [
       connection.subscribeToChannel(getUserChannel(userId)),
-      focusManager.subscribe(reconnectIf),
-      onlineManager.subscribe(reconnectIf),
+      focusManager.subscribe((isFocused) => isFocused && connection.reconnectIfSilent()),
+      onlineManager.subscribe((isOnline) => isOnline && connection.reconnect()),
     ];
     connection.start();
     return () => {

@@ -9,7 +9,7 @@ export type TabParams = {
   Browse: undefined;
   Pings: undefined;
   Settings: undefined;
-  Messages: undefined;
+  Messages: { conversationId?: string } | undefined;
 };
 
 /** Every screen and its parameters. They appear in the URL, so they hold ids and nothing personal. */

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@dental-shifts/domain/duration';
 import type { Endpoint, OutputOf, RequestOf } from '@dental-shifts/domain/endpoint';
 import type { Page } from '@dental-shifts/domain/paging';
 import { useIsFocused } from '@react-navigation/native';
@@ -6,6 +7,7 @@ import {
   useQuery,
   type InfiniteData,
   type QueryClient,
+  type QueryFilters,
   type QueryKey,
   type UseInfiniteQueryOptions,
   type UseInfiniteQueryResult,
@@ -28,14 +30,29 @@ export function createQueryOptions<E extends Endpoint>(
   return { queryKey: [API_QUERY_KEY, endpoint.path, input], queryFn: () => callApi(endpoint, input) };
 }
 
-/** Refetches what is on screen. Everything else is refetched when its screen is next shown. */
-export function refreshApiQueries(queryClient: QueryClient): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: [API_QUERY_KEY] });
+/**
+ * Refetches what is on screen, or only the queries of `endpoint`. Everything else is refetched when its screen is
+ * next shown.
+ */
+export async function refreshApiQueries(queryClient: QueryClient, endpoint?: Endpoint): Promise<void> {
+  const filters: QueryFilters = {
+    queryKey: endpoint ? [API_QUERY_KEY, endpoint.path] : [API_QUERY_KEY],
+    predicate: ({ meta }) => !meta?.changesRarely,
+  };
+  const firstLoads = queryClient
+    .getQueryCache()
+    .findAll({ ...filters, fetchStatus: 'fetching' })
+    .filter(({ state }) => state.data === undefined);
+  await queryClient.invalidateQueries(filters);
+  // Invalidation restarts a refetch but only awaits a first load, whose response may predate the change.
+  void queryClient.invalidateQueries({ predicate: (query) => firstLoads.includes(query) && !query.state.error });
 }
 
 interface QueryOptions<E extends Endpoint> {
   isEnabled?: boolean;
   isPolled?: boolean;
+  /** The data is kept for an hour, and commands and socket frames do not refetch it. */
+  changesRarely?: boolean;
   /** Sent with the request but left out of the cache key, so that the cached copy is found offline whatever it is. */
   unkeyedInput?: Partial<RequestOf<E>>;
 }
@@ -44,13 +61,15 @@ interface QueryOptions<E extends Endpoint> {
 export function useApiQuery<E extends Endpoint>(
   endpoint: E,
   input: RequestOf<E>,
-  { isEnabled = true, isPolled = false, unkeyedInput }: QueryOptions<E> = {},
+  { isEnabled = true, isPolled = false, changesRarely = false, unkeyedInput }: QueryOptions<E> = {},
 ): UseQueryResult<OutputOf<E>> {
   return useQuery({
     ...createQueryOptions(endpoint, input),
     queryFn: () => callApi(endpoint, { ...input, ...unkeyedInput }),
     enabled: isEnabled,
     refetchInterval: isPolled && POLL_INTERVAL_MS,
+    staleTime: changesRarely ? HOUR_MS : 0,
+    meta: { changesRarely },
     subscribed: useIsFocused(),
   });
 }

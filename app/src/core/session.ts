@@ -28,6 +28,10 @@ export function useCurrentUser(): CurrentUser {
   return user;
 }
 
+export function useIsGuest(): boolean {
+  return useSessionStore(({ session }) => session === null);
+}
+
 export function getSession(): StoredSession | null {
   return useSessionStore.getState().session;
 }

@@ -1,6 +1,6 @@
 import { checkInsApi } from '@dental-shifts/domain/check-ins/api';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useApiQuery } from '../../core/queries';
 import { useCommand } from '../../core/use-command';
 import { useOpenSheets } from '../../ui/sheet';
@@ -12,12 +12,22 @@ export function MonthlyCheckIn(): ReactNode {
   const sheet = useDisclosure();
   const isFocused = useIsFocused();
   const hasOpenSheet = useOpenSheets(({ sheetIds }) => sheetIds.length > 0);
-  const { data, isFetchedAfterMount, isSuccess } = useApiQuery(checkInsApi.getCheckInStatus, {});
+  const status = useApiQuery(checkInsApi.getCheckInStatus, {}, { changesRarely: true });
+  const [isClaimed, setIsClaimed] = useState(false);
   const claim = useCommand(checkInsApi.claimCheckInPrompt, {
-    onSuccess: ({ shouldShow }) => shouldShow && sheet.open(),
+    onSuccess({ shouldShow }) {
+      if (shouldShow) setIsClaimed(true);
+      return status.refetch();
+    },
   });
 
-  const shouldClaim = isSuccess && isFetchedAfterMount && data.isDue && isFocused && !hasOpenSheet;
+  // The user may have opened a sheet during the claim, and iOS never presents a second modal beside the first.
+  if (isClaimed && isFocused && !hasOpenSheet) {
+    setIsClaimed(false);
+    sheet.open();
+  }
+
+  const shouldClaim = status.data?.isDue && isFocused && !hasOpenSheet;
   const claimPrompt = useEffectEvent(() => claim.runInBackground({}));
   useEffect(() => {
     if (shouldClaim) claimPrompt();

@@ -1,7 +1,7 @@
 import { MAX_SCREENSHOT_COUNT, supportApi } from '@dental-shifts/domain/support/api';
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../core/navigation';
-import { useSessionStore } from '../../core/session';
+import { useIsGuest } from '../../core/session';
 import { useCommand } from '../../core/use-command';
 import { FormScreen } from '../../ui/form/form-screen';
 import { EmailField, TextField } from '../../ui/form/text-field';
@@ -13,7 +13,7 @@ const userSchema = guestSchema.omit({ replyEmail: true });
 
 export function NewTicketScreen(): ReactNode {
   const navigation = useAppNavigation();
-  const isGuest = useSessionStore(({ session }) => session === null);
+  const isGuest = useIsGuest();
   const create = useCommand(supportApi.createTicket, {
     successMessage: 'Request sent',
     onSuccess: ({ ticketId }) => navigation.replace('Ticket', { ticketId }),

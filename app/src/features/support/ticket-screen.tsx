@@ -1,9 +1,13 @@
 import { formatInstant } from '@dental-shifts/domain/instant';
 import { MAX_SCREENSHOT_COUNT, supportApi, type TicketMessage } from '@dental-shifts/domain/support/api';
 import type { ReactNode } from 'react';
-import type { ScreenProps } from '../../core/navigation';
+import { isNotFoundError } from '../../core/api';
+import { deferPath } from '../../core/deferred-link';
+import { useAppNavigation, type ScreenProps } from '../../core/navigation';
 import { useApiQuery } from '../../core/queries';
+import { useIsGuest } from '../../core/session';
 import { useCommand } from '../../core/use-command';
+import { EmptyState } from '../../ui/empty-state';
 import { DiscardGuard } from '../../ui/form/form-screen';
 import { SubmitButton } from '../../ui/form/submit-button';
 import { TextField } from '../../ui/form/text-field';
@@ -15,6 +19,8 @@ import { Heading, Hint, Text } from '../../ui/text';
 import { PrivateImage } from '../uploads/private-image';
 import { UploadsField } from '../uploads/uploads-field';
 import { TicketStatusBadge } from './ticket-status-badge';
+
+const TITLE = 'Support request';
 
 function MessageCard({ isFromStaff, body, uploadIds, sentAt }: TicketMessage): ReactNode {
   return (
@@ -67,11 +73,34 @@ function ReplyForm({ ticketId, isResolved }: { ticketId: string; isResolved: boo
   );
 }
 
+/** For the link in a support email, opened where the ticket's owner is not signed in. */
+function SignInPrompt({ ticketId }: { ticketId: string }): ReactNode {
+  const navigation = useAppNavigation();
+
+  function openSignIn(): void {
+    deferPath(`/support/${ticketId}`);
+    navigation.replace('SignIn');
+  }
+
+  return (
+    <Screen title={TITLE}>
+      <EmptyState
+        icon="support"
+        title="Sign in to read this request"
+        message="If you wrote to us without an account, open the link on the device that you wrote from."
+        action={{ label: 'Sign in', onPress: openSignIn }}
+      />
+    </Screen>
+  );
+}
+
 export function TicketScreen({ route: { params } }: ScreenProps<'Ticket'>): ReactNode {
   // Guests, and users who are suspended or still signing up, have no socket to tell them of a reply.
   const query = useApiQuery(supportApi.getTicket, { ticketId: params.ticketId }, { isPolled: true });
+  const isGuest = useIsGuest();
+  if (isGuest && isNotFoundError(query.error)) return <SignInPrompt ticketId={params.ticketId} />;
   return (
-    <Screen title="Support request">
+    <Screen title={TITLE}>
       <QueryView query={query}>
         {({ id, subject, status, messages }) => (
           <>
