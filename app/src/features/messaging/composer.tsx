@@ -1,51 +1,20 @@
 import { MAX_MESSAGE_LENGTH } from '@dental-shifts/domain/messaging/api';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OFFLINE_MESSAGE, useIsOnline } from '../../core/use-is-online';
 import { environment } from '../../platform/environment';
-import { Button } from '../../ui/button';
 import { Icon } from '../../ui/icon';
 import { Input } from '../../ui/input';
 import { Row, Stack } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
-import { Hint } from '../../ui/text';
 import { RADIUS, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
-import { useOutbox, type OutgoingMessage } from './use-outbox';
+import { useOutbox } from './use-outbox';
 
-function OutgoingStatus({
-  message: { body, error },
-  onRetry,
-  onDiscard,
-}: {
-  message: OutgoingMessage;
-  onRetry: () => void;
-  onDiscard: () => void;
-}): ReactNode {
-  if (!error)
-    return (
-      <Hint numberOfLines={1} style={{ textAlign: 'right' }}>
-        Sending: {body}
-      </Hint>
-    );
-  const actions = (
-    <Row>
-      <Button variant="quiet" isCompact label="Discard" onPress={onDiscard} />
-      <Button variant="link" isCompact label="Retry" command={{ isPending: false }} onPress={onRetry} />
-    </Row>
-  );
-  return (
-    <Notice tone="danger" action={actions}>
-      Not sent: “{body.slice(0, 80)}”. {error}
-    </Notice>
-  );
-}
-
-export function Composer({ conversationId, onSent }: { conversationId: string; onSent: () => void }): ReactNode {
+export function Composer({ conversationId }: { conversationId: string }): ReactNode {
   const colors = useColors();
   const isOnline = useIsOnline();
-  const { draft, outgoing, setDraft, sendMessage, retryMessage, discardMessage } = useOutbox(conversationId, onSent);
+  const { draft, setDraft, sendMessage } = useOutbox(conversationId);
   const excessLength = draft.trim().length - MAX_MESSAGE_LENGTH;
 
   function sendDraft(): void {
@@ -55,15 +24,7 @@ export function Composer({ conversationId, onSent }: { conversationId: string; o
   }
 
   return (
-    <Stack gap={8} style={{ paddingBottom: useSafeAreaInsets().bottom + 12 }}>
-      {outgoing.map((message) => (
-        <OutgoingStatus
-          key={message.requestId}
-          message={message}
-          onRetry={() => retryMessage(message)}
-          onDiscard={() => discardMessage(message)}
-        />
-      ))}
+    <Stack gap={8}>
       {excessLength > 0 && (
         <Notice tone="danger">
           A message can have at most {MAX_MESSAGE_LENGTH} characters. Remove {excessLength}.

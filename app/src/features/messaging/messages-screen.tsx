@@ -2,8 +2,10 @@ import { formatDeviceDay } from '@dental-shifts/domain/instant';
 import { formatDate } from '@dental-shifts/domain/local-date';
 import { messagingApi, type Conversation } from '@dental-shifts/domain/messaging/api';
 import { ROLE_LABELS } from '@dental-shifts/domain/roles';
-import { useState, type ReactNode } from 'react';
-import { useAppNavigation } from '../../core/navigation';
+import { useRoute, type RouteProp } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAppNavigation, type TabParams } from '../../core/navigation';
 import { usePagedQuery } from '../../core/queries';
 import { Avatar } from '../../ui/avatar';
 import { Badge } from '../../ui/badge';
@@ -16,6 +18,7 @@ import { useIsSplit } from '../../ui/theme';
 import { TouchableCard } from '../../ui/touchable';
 import { ModerationMenu } from '../moderation/moderation-menu';
 import { BellButton } from '../notifications/bell-button';
+import { Composer } from './composer';
 import { getCounterpart, useOwnSide } from './counterpart';
 import { Thread } from './thread';
 
@@ -58,16 +61,24 @@ function ThreadPane({ conversation }: { conversation: Conversation }): ReactNode
         <ModerationMenu {...counterpart} />
       </Row>
       <Thread conversation={conversation} />
+      <Composer conversationId={conversation.id} />
     </>
   );
 }
 
 export function MessagesScreen(): ReactNode {
   const navigation = useAppNavigation();
-  const [selectedId, setSelectedId] = useState<string>();
+  const selectedId = useRoute<RouteProp<TabParams, 'Messages'>>().params?.conversationId;
+  const paddingBottom = useSafeAreaInsets().bottom + 24;
   const query = usePagedQuery(messagingApi.listConversations, {});
   const isSplit = useIsSplit();
   const selected = isSplit ? query.data?.find(({ id }) => id === selectedId) : undefined;
+
+  function openConversation(conversationId: string): void {
+    if (isSplit) navigation.setParams({ conversationId });
+    else navigation.navigate('Conversation', { conversationId });
+  }
+
   return (
     <ListScreen isRoot title="Messages" width={isSplit ? 'full' : 'readable'} headerActions={<BellButton />}>
       <Row gap={24} align="stretch" isFlexible>
@@ -79,11 +90,7 @@ export function MessagesScreen(): ReactNode {
             renderItem={(conversation) => (
               <TouchableCard
                 isHighlighted={conversation === selected}
-                onPress={() =>
-                  isSplit
-                    ? setSelectedId(conversation.id)
-                    : navigation.navigate('Conversation', { conversationId: conversation.id })
-                }
+                onPress={() => openConversation(conversation.id)}
               >
                 <ConversationSummary conversation={conversation} />
               </TouchableCard>
@@ -91,7 +98,7 @@ export function MessagesScreen(): ReactNode {
           />
         </Stack>
         {isSplit && query.data?.length !== 0 && (
-          <Stack gap={8} style={{ flex: 5 }}>
+          <Stack gap={8} style={{ flex: 5, paddingBottom }}>
             {selected ? (
               <ThreadPane key={selected.id} conversation={selected} />
             ) : (

@@ -11,6 +11,8 @@ export interface OutgoingMessage {
   requestId: string;
   body: string;
   error?: string;
+  /** Set once the server has stored the message. */
+  messageId?: string;
 }
 
 interface UnsentText {
@@ -30,7 +32,7 @@ const NOTHING_UNSENT: UnsentText = { draft: '', outgoing: [] };
 /** By user and conversation, and outside the screen, so that leaving a thread loses no text. */
 const useUnsentText = create<Partial<Record<string, UnsentText>>>(() => ({}));
 
-export function useOutbox(conversationId: string, onSent: () => void): Outbox {
+export function useOutbox(conversationId: string): Outbox {
   const queryClient = useQueryClient();
   const storeKey = `${useCurrentUser().id}:${conversationId}`;
 
@@ -40,10 +42,14 @@ export function useOutbox(conversationId: string, onSent: () => void): Outbox {
     }));
   }
 
-  function replaceMessage({ requestId }: OutgoingMessage, replacements: OutgoingMessage[]): void {
+  function updateMessage(message: OutgoingMessage): void {
     updateUnsent(({ outgoing }) => ({
-      outgoing: [...outgoing.filter((other) => other.requestId !== requestId), ...replacements],
+      outgoing: outgoing.map((other) => (other.requestId === message.requestId ? message : other)),
     }));
+  }
+
+  function discardMessage({ requestId }: OutgoingMessage): void {
+    updateUnsent(({ outgoing }) => ({ outgoing: outgoing.filter((other) => other.requestId !== requestId) }));
   }
 
   const { mutate } = useMutation({
@@ -53,20 +59,24 @@ export function useOutbox(conversationId: string, onSent: () => void): Outbox {
     retry: shouldRetry,
     mutationFn: ({ requestId, body }: OutgoingMessage) =>
       callApi(messagingApi.sendMessage, { conversationId, body }, { requestId }),
-    onMutate: (message) => replaceMessage(message, [{ ...message, error: undefined }]),
-    onError: (error, message) => replaceMessage(message, [{ ...message, error: error.message }]),
-    async onSuccess(_, message) {
+    onMutate: (message) => updateMessage({ ...message, error: undefined }),
+    onError: (error, message) => updateMessage({ ...message, error: error.message }),
+    async onSuccess({ messageId }, message) {
+      updateMessage({ ...message, messageId, error: undefined });
       await refreshApiQueries(queryClient);
-      replaceMessage(message, []);
-      onSent();
+      discardMessage(message);
     },
   });
 
   return {
     ...useUnsentText((state) => state[storeKey] ?? NOTHING_UNSENT),
     setDraft: (draft) => updateUnsent(() => ({ draft })),
-    sendMessage: (body) => mutate({ requestId: randomUUID(), body }),
+    sendMessage(body) {
+      const message = { requestId: randomUUID(), body };
+      updateUnsent(({ outgoing }) => ({ outgoing: [...outgoing, message] }));
+      mutate(message);
+    },
     retryMessage: mutate,
-    discardMessage: (message) => replaceMessage(message, []),
+    discardMessage,
   };
 }
