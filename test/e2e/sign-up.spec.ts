@@ -1,15 +1,15 @@
 import { expect } from '@playwright/test';
 import { readLatestCode } from '../support/test-server';
-import { attachFiles, createImageFile, getTitle, submitCredentials } from './support/account-steps';
+import { attachFiles, createImageFile, getTitle, submitEmailAndPassword } from './support/account-steps';
 import { test } from './support/e2e-test';
-import { getButton, getField, getScreen, getSheet } from './support/locators';
+import { getButton, getField, getScreen } from './support/locators';
 
 const EMAIL = 'noa@example.com';
 
 test('an assistant with no license signs up, and each step resumes after a reload', async ({ server, openApp }) => {
   const page = await openApp(null);
   await getButton(page, "I'm a professional").click();
-  await submitCredentials(page, EMAIL);
+  await submitEmailAndPassword(page, EMAIL);
   await expect(getScreen(page)).toContainText(`We sent a code to ${EMAIL}`);
 
   await page.reload();
@@ -21,10 +21,8 @@ test('an assistant with no license signs up, and each step resumes after a reloa
   await page.getByRole('radio', { name: 'Assistant' }).click();
   await getField(page, 'Full name').fill("Noé O'Hara");
   await getField(page, 'Street address').fill('40 Example Ln');
-  await getField(page, 'City').fill('Austin');
-  await getButton(page, 'State: Choose').click();
-  await getSheet(page).getByText('Texas').click();
   await getField(page, 'ZIP code').fill('78701');
+  await expect(getButton(page, 'State: Texas')).toBeVisible();
   await getButton(page, 'Continue').click();
   await expect(getTitle(page)).toHaveText('Your license');
 

@@ -8,6 +8,7 @@ import { restoreSession, useSessionStore } from '../core/session';
 import { flushPendingSignOuts } from '../core/sign-out';
 import { environment } from '../platform/environment';
 import { Keyboard } from '../platform/keyboard';
+import { subscribeToStorageChanges } from '../platform/storage-changes';
 import { useOpenSheets } from '../ui/sheet';
 import { useColors } from '../ui/theme';
 import { ToastView } from '../ui/toast-view';
@@ -37,6 +38,9 @@ export function App(): ReactNode {
   const colors = useColors();
   useEffect(() => {
     void restoreSession();
+    return subscribeToStorageChanges(() => void restoreSession());
+  }, []);
+  useEffect(() => {
     void flushPendingSignOuts();
     return onlineManager.subscribe(() => void flushPendingSignOuts());
   }, []);

@@ -1,34 +1,73 @@
 import { APP_SCHEME } from '@dental-shifts/domain/calendar/api';
 import { getStateFromPath, type InitialState, type LinkingOptions } from '@react-navigation/native';
+import { Linking, Platform } from 'react-native';
+import { clearDeferredPath, deferPath, getDeferredPath } from '../core/deferred-link';
 import type { StackParams } from '../core/navigation';
+import { consentBrowser } from '../platform/consent-browser';
 import { environment } from '../platform/environment';
 import type { ScreenTable, Tab } from './screen-table';
 
-type Linking = LinkingOptions<StackParams>;
+type AppLinking = LinkingOptions<StackParams>;
+type PathConfig = AppLinking['config'] & { initialRouteName: string };
 
-/** A link that matched no screen, such as one to a shift while signed out. It opens after signing in. */
-let deferredPath: string | null = null;
+interface LinkProps {
+  linking: AppLinking;
+  /** Undefined leaves the first screen to the launch URL. */
+  initialState: InitialState | undefined;
+  onReady: () => void;
+}
 
-export function createLinking(screens: ScreenTable, tabs: Tab[]): Linking {
+const SIGN_IN_STATE = { routes: [{ name: 'Welcome' }, { name: 'SignIn' }] };
+
+/** Each sign-in, sign-out and finished onboarding creates a navigator. */
+let hasMountedNavigator = false;
+
+function createPathConfig(screens: ScreenTable, tabs: Tab[]): PathConfig {
   const stackPaths = Object.fromEntries(Object.entries(screens).map(([name, [path]]) => [name, path]));
   const tabPaths = Object.fromEntries(tabs.map(({ name, path }) => [name, path]));
   return {
-    prefixes: [`${APP_SCHEME}://`, environment.apiUrl],
     // With the home screen beneath every linked screen, Back always has somewhere to go.
-    config: {
-      initialRouteName: Object.keys(screens)[0] as keyof StackParams,
-      screens: tabs.length > 0 ? { ...stackPaths, Tabs: { screens: tabPaths } } : stackPaths,
-    },
-    getStateFromPath(path, config) {
-      const state = getStateFromPath(path, config);
-      if (!state) deferredPath = path;
-      return state;
-    },
+    initialRouteName: Object.keys(screens)[0] as keyof StackParams,
+    screens: tabs.length > 0 ? { ...stackPaths, Tabs: { screens: tabPaths } } : stackPaths,
   };
 }
 
-export function takeDeferredState({ config }: Linking): InitialState | undefined {
-  const state = deferredPath === null ? undefined : getStateFromPath(deferredPath, config);
-  deferredPath = null;
-  return state;
+function getDeferredOrHomeState(config: PathConfig): InitialState {
+  const deferredPath = getDeferredPath();
+  const deferredState = deferredPath ? getStateFromPath(deferredPath, config) : undefined;
+  return deferredState ?? { routes: [{ name: config.initialRouteName }] };
+}
+
+/**
+ * Only the first navigator opens the launch URL. Later ones start at the deferred link or at home,
+ * because a phone keeps reporting its launch URL, and a browser's URL and history are the previous account's.
+ */
+export function createLinkProps(screens: ScreenTable, tabs: Tab[]): LinkProps {
+  const isFirstNavigator = !hasMountedNavigator;
+  // In a browser, a new link always loads a new page.
+  const receivesNewLinks = isFirstNavigator || Platform.OS !== 'web';
+  const config = createPathConfig(screens, tabs);
+  const isSetUp = tabs.length > 0;
+
+  const linking: AppLinking = {
+    prefixes: [`${APP_SCHEME}://`, environment.apiUrl],
+    config,
+    getInitialURL: () => (isFirstNavigator ? Linking.getInitialURL() : null),
+    filter: (url) => !consentBrowser.isAwaitingLink?.(url),
+    getStateFromPath(path) {
+      const state = getStateFromPath(path, config);
+      if (state || isSetUp || !receivesNewLinks) return state;
+      deferPath(path);
+      return screens.SignIn && SIGN_IN_STATE;
+    },
+  };
+  return {
+    linking,
+    initialState: isFirstNavigator ? undefined : getDeferredOrHomeState(config),
+    // React can discard a render, so the links count as opened only once the navigator has mounted.
+    onReady() {
+      hasMountedNavigator = true;
+      if (isSetUp) clearDeferredPath();
+    },
+  };
 }

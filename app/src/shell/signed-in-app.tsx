@@ -1,10 +1,12 @@
 import { authApi } from '@dental-shifts/domain/auth/api';
-import { useQuery } from '@tanstack/react-query';
+import { noop, useQuery } from '@tanstack/react-query';
 import { useEffect, type ReactNode } from 'react';
 import { LiveUpdatesProvider } from '../core/live-updates';
 import { createQueryOptions } from '../core/queries';
 import { CurrentUserContext, getSession, saveSession, type StoredSession } from '../core/session';
 import { useClaimGuestTickets } from '../features/support/use-claim-guest-tickets';
+import { saveOfflineFiles } from '../platform/offline-files';
+import { EntryLayout } from './entry-layout';
 import { MainLayout } from './main-layout';
 import {
   DELEGATE_SCREENS,
@@ -35,7 +37,14 @@ function useUserRefresh(): void {
 function UserNavigator({ session: { token, user } }: { session: StoredSession }): ReactNode {
   if (user.isSuspended || user.kind === 'staff')
     return <StackNavigator key="restricted" screens={RESTRICTED_SCREENS} />;
-  if (user.onboardingStep) return <StackNavigator key="onboarding" screens={ONBOARDING_SCREENS} />;
+  if (user.onboardingStep)
+    return (
+      <StackNavigator
+        key="onboarding"
+        screens={ONBOARDING_SCREENS}
+        layout={({ children }) => <EntryLayout>{children}</EntryLayout>}
+      />
+    );
 
   const { screens, tabs } = NAVIGATION_BY_KIND[user.kind];
   return (
@@ -56,6 +65,8 @@ function UserNavigator({ session: { token, user } }: { session: StoredSession })
 export function SignedInApp({ session }: { session: StoredSession }): ReactNode {
   useUserRefresh();
   useClaimGuestTickets();
+  // Every script has loaded by now. Offline this fails, and the earlier copy stays.
+  useEffect(() => void saveOfflineFiles().catch(noop), []);
   return (
     <CurrentUserContext value={session.user}>
       <UserNavigator session={session} />

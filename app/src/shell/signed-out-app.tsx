@@ -3,6 +3,7 @@ import { ResetPasswordScreen } from '../features/auth/reset-password-screen';
 import { SignInScreen } from '../features/auth/sign-in-screen';
 import { SignUpScreen } from '../features/auth/sign-up-screen';
 import { WelcomeScreen } from '../features/auth/welcome-screen';
+import { EntryLayout } from './entry-layout';
 import { PUBLIC_SCREENS } from './public-screens';
 import type { ScreenTable } from './screen-table';
 import { StackNavigator } from './stack-navigator';
@@ -16,5 +17,7 @@ const SIGNED_OUT_SCREENS: ScreenTable = {
 };
 
 export function SignedOutApp(): ReactNode {
-  return <StackNavigator screens={SIGNED_OUT_SCREENS} />;
+  return (
+    <StackNavigator screens={SIGNED_OUT_SCREENS} layout={({ children }) => <EntryLayout>{children}</EntryLayout>} />
+  );
 }

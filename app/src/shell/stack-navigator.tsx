@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ComponentProps, type ComponentType, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { useColors } from '../ui/theme';
-import { createLinking, takeDeferredState } from './links';
+import { createLinkProps } from './links';
 import type { ScreenTable, Tab } from './screen-table';
 
 const Stack = createNativeStackNavigator<ParamListBase>();
@@ -25,15 +25,9 @@ function formatDocumentTitle(options?: { title?: string }): string {
 
 /** `screens` and `tabs` are read once. Change the `key` to change them. */
 export function StackNavigator({ screens, tabs = [], layout }: StackNavigatorProps): ReactNode {
-  const [linking] = useState(() => createLinking(screens, tabs));
-  const [initialState] = useState(() => (tabs.length > 0 ? takeDeferredState(linking) : undefined));
+  const [linkProps] = useState(() => createLinkProps(screens, tabs));
   return (
-    <NavigationContainer
-      linking={linking}
-      initialState={initialState}
-      theme={useNavigationTheme()}
-      documentTitle={{ formatter: formatDocumentTitle }}
-    >
+    <NavigationContainer {...linkProps} theme={useNavigationTheme()} documentTitle={{ formatter: formatDocumentTitle }}>
       <Stack.Navigator screenOptions={{ headerShown: false }} layout={layout}>
         {Object.entries(screens).map(([name, [, component]]) => (
           <Stack.Screen key={name} name={name} component={component as ComponentType<object>} />

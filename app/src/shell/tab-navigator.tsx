@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import type { TabParams } from '../core/navigation';
 import { MonthlyCheckIn } from '../features/check-ins/monthly-check-in';
 import { usePush } from '../features/notifications/use-push';
@@ -10,6 +11,9 @@ import { BottomTabBar } from './tab-bars';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
+/** A browser's Back retraces every tab. Android's returns to the first tab and then leaves the app. */
+const BACK_BEHAVIOR = Platform.OS === 'web' ? 'fullHistory' : 'firstRoute';
+
 /** Mounted for as long as a set-up account is signed in, so it also hosts the work that runs in the background. */
 export function TabNavigator({ tabs }: { tabs: Tab[] }): ReactNode {
   const isWide = useIsWide();
@@ -18,7 +22,7 @@ export function TabNavigator({ tabs }: { tabs: Tab[] }): ReactNode {
   return (
     <>
       <Tabs.Navigator
-        backBehavior="fullHistory"
+        backBehavior={BACK_BEHAVIOR}
         screenOptions={{ headerShown: false }}
         tabBar={({ state, navigation }) =>
           !isWide && (

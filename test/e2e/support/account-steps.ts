@@ -2,8 +2,7 @@ import type { Page } from '@playwright/test';
 import { SAMPLE_PASSWORD, createSampleImage } from '../../../dev/fixtures/accounts';
 import { getButton, getField } from './locators';
 
-/** Starts on the Sign in screen. */
-export async function submitCredentials(page: Page, email: string, password = SAMPLE_PASSWORD) {
+export async function submitEmailAndPassword(page: Page, email: string, password = SAMPLE_PASSWORD) {
   await getField(page, 'Email').fill(email);
   await getField(page, 'Password').fill(password);
   await getField(page, 'Password').press('Enter');
@@ -12,7 +11,7 @@ export async function submitCredentials(page: Page, email: string, password = SA
 /** Starts on the Welcome screen. */
 export async function signInAs(page: Page, email: string) {
   await getButton(page, 'Sign in').click();
-  await submitCredentials(page, email);
+  await submitEmailAndPassword(page, email);
 }
 
 export async function createImageFile(name: string) {
@@ -31,4 +30,13 @@ export async function attachFiles(
 
 export function getTitle(page: Page) {
   return page.getByRole('heading', { level: 1 });
+}
+
+export function getThread(page: Page) {
+  return page.getByRole('log', { name: 'Messages' });
+}
+
+export async function sendMessage(page: Page, body: string) {
+  await getField(page, 'Message').fill(body);
+  await getButton(page, 'Send').click();
 }

@@ -1,10 +1,9 @@
 import { formatPhone } from '@dental-shifts/domain/phone';
-import { settingsApi } from '@dental-shifts/domain/settings/api';
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../core/navigation';
-import { useApiQuery } from '../../core/queries';
 import { useCurrentUser } from '../../core/session';
 import { signOut } from '../../core/sign-out';
+import { usePublicSettings } from '../../core/use-public-settings';
 import { ListCard, ListRow } from '../../ui/list-row';
 import { SectionTitle } from '../../ui/text';
 import { useDisclosure } from '../../ui/use-disclosure';
@@ -14,8 +13,8 @@ import { CheckInSheet } from '../check-ins/check-in-sheet';
 function MobileNumberRow(): ReactNode {
   const navigation = useAppNavigation();
   const { phone } = useCurrentUser();
-  const settings = useApiQuery(settingsApi.getPublicSettings, {}).data;
-  if (settings?.isSmsAvailable === false && !phone)
+  const { isSmsAvailable } = usePublicSettings();
+  if (isSmsAvailable === false && !phone)
     return <ListRow icon="smartphone" label="Mobile number" detail="Text messages are unavailable" />;
   return (
     <ListRow
@@ -42,9 +41,9 @@ export function LeaveAccountCard(): ReactNode {
   );
 }
 
-/** The end of a professional's Profile and of an office's Settings. */
 export function AccountSections(): ReactNode {
   const navigation = useAppNavigation();
+  const isProvider = useCurrentUser().kind === 'provider';
   const checkIn = useDisclosure();
   return (
     <>
@@ -57,7 +56,11 @@ export function AccountSections(): ReactNode {
       <SectionTitle>Account</SectionTitle>
       <ListCard>
         <MobileNumberRow />
-        <ListRow icon="block" label="Blocked" onPress={() => navigation.navigate('Blocked')} />
+        <ListRow
+          icon="block"
+          label={isProvider ? 'Blocked offices' : 'Blocked professionals'}
+          onPress={() => navigation.navigate('Blocked')}
+        />
       </ListCard>
       <LeaveAccountCard />
       {checkIn.isOpen && <CheckInSheet onClose={checkIn.close} />}

@@ -1,7 +1,8 @@
 import { zipSchema, type Address } from '@dental-shifts/domain/address';
+import type { OutputOf } from '@dental-shifts/domain/endpoint';
 import { officesApi } from '@dental-shifts/domain/offices/api';
 import { STATE_NAMES } from '@dental-shifts/domain/us-states';
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useApiQuery } from '../../core/queries';
 import { toOptions } from '../../ui/chip';
 import { SelectField } from '../../ui/form/choice-fields';
@@ -17,12 +18,28 @@ export function nestAddress(values: Address): object {
   return { ...values, address: values };
 }
 
-export function useZipTimeZone(zip: string): string | undefined {
-  return useApiQuery(officesApi.lookUpZip, { zip }, { isEnabled: zipSchema.safeParse(zip).success }).data?.area
-    ?.timeZone;
+export function useZipArea(zip: string): OutputOf<typeof officesApi.lookUpZip>['area'] | undefined {
+  const isEnabled = zipSchema.safeParse(zip).success;
+  return useApiQuery(officesApi.lookUpZip, { zip }, { isEnabled, changesRarely: true }).data?.area;
 }
 
-export function AddressFields({ form, hint }: { form: Form<Address>; hint?: string }): ReactNode {
+/** Fills the city and the state from the ZIP, where they are empty. */
+function useAreaPrefill(form: Form<Address>): void {
+  const area = useZipArea(form.values.zip);
+  const prefillArea = useEffectEvent(() => {
+    if (area) form.setValues({ city: form.values.city || area.city, state: form.values.state || area.state });
+  });
+  useEffect(() => prefillArea(), [area]);
+}
+
+interface AddressFieldsProps {
+  form: Form<Address>;
+  hint?: string;
+  onZipEdit?: () => void;
+}
+
+export function AddressFields({ form, hint, onZipEdit }: AddressFieldsProps): ReactNode {
+  useAreaPrefill(form);
   return (
     <>
       <TextField
@@ -33,18 +50,26 @@ export function AddressFields({ form, hint }: { form: Form<Address>; hint?: stri
         autoCapitalize="words"
         hint={hint}
       />
-      <TextField form={form} name="city" label="City" textContentType="addressCity" autoCapitalize="words" />
       <Row align="flex-start">
-        <SelectField form={form} name="state" label="State" options={STATE_OPTIONS} style={{ flex: 3 }} />
         <TextField
           form={form}
           name="zip"
           label="ZIP code"
           inputMode="numeric"
           autoComplete="postal-code"
+          onEdit={onZipEdit}
           style={{ flex: 2 }}
         />
+        <TextField
+          form={form}
+          name="city"
+          label="City"
+          textContentType="addressCity"
+          autoCapitalize="words"
+          style={{ flex: 3 }}
+        />
       </Row>
+      <SelectField form={form} name="state" label="State" options={STATE_OPTIONS} />
     </>
   );
 }

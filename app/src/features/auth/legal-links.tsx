@@ -1,13 +1,12 @@
-import { settingsApi } from '@dental-shifts/domain/settings/api';
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
-import { useApiQuery } from '../../core/queries';
+import { usePublicSettings } from '../../core/use-public-settings';
 import { Button } from '../../ui/button';
 import { Row, Stack } from '../../ui/layout';
 import { Hint } from '../../ui/text';
 
 export function LegalLinks(): ReactNode {
-  const { termsUrl, privacyUrl } = useApiQuery(settingsApi.getPublicSettings, {}).data ?? {};
+  const { termsUrl, privacyUrl } = usePublicSettings();
   if (!termsUrl && !privacyUrl) return null;
   return (
     <Stack gap={0} align="center">

@@ -1,9 +1,8 @@
 import { authApi } from '@dental-shifts/domain/auth/api';
-import { settingsApi } from '@dental-shifts/domain/settings/api';
-import { useState, type ReactNode } from 'react';
-import { useApiQuery } from '../../core/queries';
+import { type ReactNode } from 'react';
 import { saveSession } from '../../core/session';
 import { useCommand } from '../../core/use-command';
+import { usePublicSettings } from '../../core/use-public-settings';
 import { Button } from '../../ui/button';
 import { toOptions } from '../../ui/chip';
 import { ChipsField } from '../../ui/form/choice-fields';
@@ -15,13 +14,19 @@ import { Text } from '../../ui/text';
 import { SupportLink } from '../support/support-link';
 import { CodeField, ResendCodeButton } from './code-entry';
 import { NewPasswordField } from './new-password-field';
+import { usePendingChallenge, type PendingChallenge } from './use-pending-challenge';
 
 const CHANNEL_OPTIONS = toOptions({ email: 'My inbox', sms: 'My mobile number' });
+const SMS_DESTINATION = 'your texts, or your email if you saved no mobile number';
 
-function NewPasswordStep({ challengeId }: { challengeId: string }): ReactNode {
+function NewPasswordStep({
+  challengeId,
+  destination,
+  onEnd,
+}: PendingChallenge & { onEnd: () => Promise<void> }): ReactNode {
   const reset = useCommand(authApi.resetPassword, {
     successMessage: 'Password changed',
-    onSuccess: (session) => saveSession({ ...session, isPersistent: true }),
+    onSuccess: (session) => Promise.all([saveSession({ ...session, isPersistent: true }), onEnd()]),
   });
   const form = useSchemaForm({
     defaultValues: { challengeId, code: '', password: '' },
@@ -30,38 +35,33 @@ function NewPasswordStep({ challengeId }: { challengeId: string }): ReactNode {
   });
   return (
     <>
+      <Text variant="title">Enter your code</Text>
+      <Text color="muted">Check {destination}. A new password signs out your other devices.</Text>
       <CodeField form={form} name="code" />
       <NewPasswordField form={form} name="password" label="New password" />
       <SubmitButton form={form} label="Set new password" />
       <ResendCodeButton challengeId={challengeId} onResent={() => form.setValues({ code: '' })} />
+      <Button variant="link" label="Change email" onPress={() => void onEnd()} />
     </>
   );
 }
 
 export function ResetPasswordScreen(): ReactNode {
-  const [challengeId, setChallengeId] = useState<string | null>(null);
-  const isSmsAvailable = useApiQuery(settingsApi.getPublicSettings, {}).data?.isSmsAvailable;
+  const { challenge, saveChallenge, clearChallenge } = usePendingChallenge('password-reset');
+  const { isSmsAvailable } = usePublicSettings();
   const request = useCommand(authApi.requestPasswordReset, {
-    onSuccess: (challenge) => setChallengeId(challenge.challengeId),
+    onSuccess: ({ challengeId }, { channel, email }) =>
+      saveChallenge({ challengeId, destination: channel === 'sms' ? SMS_DESTINATION : email }),
   });
   const form = useSchemaForm({
     defaultValues: { email: '', channel: 'email' },
     schema: authApi.requestPasswordReset.input,
     onSubmit: request.submit,
   });
-  const destination =
-    form.values.channel === 'sms'
-      ? 'your texts, or your email if you saved no mobile number'
-      : form.values.email.trim();
   return (
     <Screen title="Reset password" width="form" headerActions={<SupportLink />}>
-      {challengeId ? (
-        <>
-          <Text variant="title">Enter your code</Text>
-          <Text color="muted">Check {destination}. A new password signs out your other devices.</Text>
-          <NewPasswordStep challengeId={challengeId} />
-          <Button variant="link" label="Change email" onPress={() => setChallengeId(null)} />
-        </>
+      {challenge ? (
+        <NewPasswordStep {...challenge} onEnd={clearChallenge} />
       ) : (
         <>
           <Text variant="title">Get a reset code</Text>

@@ -13,9 +13,9 @@ import { SupportLink } from '../support/support-link';
 import { CodeField, ResendCodeButton } from './code-entry';
 import { LegalLinks } from './legal-links';
 import { NewPasswordField } from './new-password-field';
-import { usePendingSignUp, type PendingSignUp } from './use-pending-sign-up';
+import { usePendingChallenge, type PendingChallenge } from './use-pending-challenge';
 
-function CodeStep({ challengeId, email, onEnd }: PendingSignUp & { onEnd: () => Promise<void> }): ReactNode {
+function CodeStep({ challengeId, destination, onEnd }: PendingChallenge & { onEnd: () => Promise<void> }): ReactNode {
   const verify = useCommand(authApi.verifySignUp, {
     onSuccess: (session) => Promise.all([saveSession({ ...session, isPersistent: true }), onEnd()]),
   });
@@ -28,7 +28,7 @@ function CodeStep({ challengeId, email, onEnd }: PendingSignUp & { onEnd: () => 
     <>
       <Text variant="title">Check your email</Text>
       <Text color="muted">
-        We sent a code to <Text isStrong>{email}</Text>.
+        We sent a code to <Text isStrong>{destination}</Text>.
       </Text>
       <CodeField form={form} name="code" />
       <SubmitButton form={form} label="Verify" />
@@ -40,9 +40,9 @@ function CodeStep({ challengeId, email, onEnd }: PendingSignUp & { onEnd: () => 
 
 export function SignUpScreen({ route }: ScreenProps<'SignUp'>): ReactNode {
   const kind = route.params.side === 'office' ? 'officeOwner' : 'provider';
-  const [pending, savePending] = usePendingSignUp(kind);
+  const { challenge, saveChallenge, clearChallenge } = usePendingChallenge(`sign-up-${kind}`);
   const signUp = useCommand(authApi.signUp, {
-    onSuccess: ({ challengeId }, { email }) => savePending({ challengeId, email }),
+    onSuccess: ({ challengeId }, { email }) => saveChallenge({ challengeId, destination: email }),
   });
   const form = useSchemaForm({
     defaultValues: { kind, email: '', password: '' },
@@ -51,8 +51,8 @@ export function SignUpScreen({ route }: ScreenProps<'SignUp'>): ReactNode {
   });
   return (
     <Screen title="Create your account" width="form" headerActions={<SupportLink />}>
-      {pending ? (
-        <CodeStep {...pending} onEnd={() => savePending(null)} />
+      {challenge ? (
+        <CodeStep {...challenge} onEnd={clearChallenge} />
       ) : (
         <>
           <Text variant="title">{kind === 'provider' ? 'Find shifts near you' : 'Keep every chair filled'}</Text>

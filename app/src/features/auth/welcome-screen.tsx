@@ -1,55 +1,72 @@
-import type { ReactNode } from 'react';
-import { useAppNavigation } from '../../core/navigation';
+import { useId, type ReactNode } from 'react';
+import { useAppNavigation, type StackParams } from '../../core/navigation';
 import { IconCircle } from '../../ui/avatar';
 import { Button } from '../../ui/button';
-import type { IconName } from '../../ui/icon';
-import { Card, Row, Stack } from '../../ui/layout';
+import { Icon, type IconName } from '../../ui/icon';
+import { Row, Stack } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
-import { Hint, Text } from '../../ui/text';
-import { useColors } from '../../ui/theme';
+import { Heading, Hint, Text } from '../../ui/text';
+import { useIsSplit } from '../../ui/theme';
+import { TouchableCard } from '../../ui/touchable';
 import { SupportLink } from '../support/support-link';
-import { ToothMark } from './tooth-mark';
+import { BrandCard } from './brand-panel';
 
-function Benefit({ icon, title, detail }: { icon: IconName; title: string; detail: string }): ReactNode {
+interface SignUpCardProps {
+  side: StackParams['SignUp']['side'];
+  icon: IconName;
+  label: string;
+  detail: string;
+}
+
+function SignUpCard({ side, icon, label, detail }: SignUpCardProps): ReactNode {
+  const navigation = useAppNavigation();
+  const detailId = useId();
   return (
-    <Row gap={12}>
-      <IconCircle icon={icon} />
-      <Stack gap={0} isFlexible>
-        <Text isStrong>{title}</Text>
-        <Hint>{detail}</Hint>
-      </Stack>
-    </Row>
+    <TouchableCard
+      aria-label={label}
+      aria-describedby={detailId}
+      accessibilityHint={detail}
+      onPress={() => navigation.navigate('SignUp', { side })}
+    >
+      <Row gap={16}>
+        <IconCircle icon={icon} size={52} />
+        <Stack gap={2} isFlexible>
+          <Text variant="subheading">{label}</Text>
+          <Hint id={detailId}>{detail}</Hint>
+        </Stack>
+        <Icon name="arrowRight" color="accent" />
+      </Row>
+    </TouchableCard>
   );
 }
 
 export function WelcomeScreen(): ReactNode {
   const navigation = useAppNavigation();
-  const colors = useColors();
+  const hasBrandPanel = useIsSplit();
   return (
-    <Screen isRoot title="Dental Shifts" width="form" headerActions={<SupportLink />}>
-      <Card gap={8} style={{ padding: 24, backgroundColor: colors.accent, borderColor: colors.accent }}>
-        <ToothMark />
-        <Text variant="title" color="onAccent">
-          A sick call at 6:10.{'\n'}Covered by 7:45.
-        </Text>
-        <Text color="onAccent">Temporary shifts for dentists, hygienists and assistants. Getting started is free.</Text>
-      </Card>
-      <Card gap={16}>
-        <Benefit
-          icon="verified"
-          title="Verified professionals"
-          detail="We check every license before anyone applies."
-        />
-        <Benefit icon="trend" title="Your rate, your hours" detail="Apply as posted, or send a counter." />
-        <Benefit icon="shield" title="Private messaging" detail="Talk without sharing contact details." />
-      </Card>
-      <Button icon="building" label="I'm an office" onPress={() => navigation.navigate('SignUp', { side: 'office' })} />
-      <Button
-        icon="person"
-        label="I'm a professional"
-        onPress={() => navigation.navigate('SignUp', { side: 'professional' })}
-      />
-      <Button variant="secondary" label="Sign in" onPress={() => navigation.navigate('SignIn')} />
+    <Screen isRoot title={hasBrandPanel ? 'Welcome' : 'Dental Shifts'} width="form" headerActions={<SupportLink />}>
+      <Stack gap={24} style={hasBrandPanel && { marginTop: 96 }}>
+        {!hasBrandPanel && <BrandCard />}
+        <Stack>
+          <Heading>Getting started is free</Heading>
+          <SignUpCard
+            side="office"
+            icon="building"
+            label="I'm an office"
+            detail="Post a shift and confirm a verified professional."
+          />
+          <SignUpCard
+            side="professional"
+            icon="person"
+            label="I'm a professional"
+            detail="Find shifts nearby, and apply or name your rate."
+          />
+        </Stack>
+        <Stack gap={8}>
+          <Hint isCentered>Already have an account?</Hint>
+          <Button variant="secondary" label="Sign in" onPress={() => navigation.navigate('SignIn')} />
+        </Stack>
+      </Stack>
     </Screen>
   );
 }

@@ -1,10 +1,9 @@
 import type { Address } from '@dental-shifts/domain/address';
 import type { ReactNode } from 'react';
-import { toOptions } from '../../ui/chip';
 import { SelectField } from '../../ui/form/choice-fields';
 import { TextField } from '../../ui/form/text-field';
 import type { Form } from '../../ui/form/use-schema-form';
-import { AddressFields, EMPTY_ADDRESS, nestAddress, useZipTimeZone } from '../addresses/address-fields';
+import { AddressFields, EMPTY_ADDRESS, nestAddress, useZipArea } from '../addresses/address-fields';
 
 const TIME_ZONE_NAMES: Record<string, string> = {
   'America/New_York': 'Eastern',
@@ -34,11 +33,11 @@ function getTimeZoneName(timeZone: string): string {
 }
 
 export function BranchFields({ form }: { form: Form<BranchValues> }): ReactNode {
-  const suggestedZone = useZipTimeZone(form.values.zip);
+  const suggestedZone = useZipArea(form.values.zip)?.timeZone;
   const zones = [...new Set([...Object.keys(TIME_ZONE_NAMES), form.values.timeZone])].filter(Boolean);
   const options = [
     { value: '', label: suggestedZone ? `${getTimeZoneName(suggestedZone)}, from the address` : 'From the address' },
-    ...toOptions(zones).map(({ value }) => ({ value, label: getTimeZoneName(value) })),
+    ...zones.map((value) => ({ value, label: getTimeZoneName(value) })),
   ];
   return (
     <>
@@ -49,7 +48,7 @@ export function BranchFields({ form }: { form: Form<BranchValues> }): ReactNode 
         autoCapitalize="words"
         hint="What you call this location, such as Downtown."
       />
-      <AddressFields form={form} />
+      <AddressFields form={form} onZipEdit={() => form.setValues({ timeZone: '' })} />
       <SelectField form={form} name="timeZone" label="Time zone" icon="clock" options={options} />
     </>
   );

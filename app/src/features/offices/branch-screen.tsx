@@ -12,13 +12,13 @@ import { FormScreen, LoadedScreen } from '../../ui/form/form-screen';
 import { TextField } from '../../ui/form/text-field';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
 import { Screen } from '../../ui/screen';
-import { SectionTitle } from '../../ui/text';
+import { Hint, SectionTitle } from '../../ui/text';
 import { BranchFields, EMPTY_BRANCH, toBranchRequest } from './branch-fields';
 import { DeleteBranchButton } from './delete-branch-button';
 
 const branchFormSchema = z.preprocess(toBranchRequest, officesApi.addBranch.input);
 
-function BranchForm({ branch }: { branch?: Branch }): ReactNode {
+function BranchForm({ branch, isOnlyBranch }: { branch?: Branch; isOnlyBranch?: boolean }): ReactNode {
   const navigation = useAppNavigation();
   const options = { successMessage: 'Branch saved', onSuccess: () => navigation.goBack() };
   const add = useCommand(officesApi.addBranch, options);
@@ -42,7 +42,8 @@ function BranchForm({ branch }: { branch?: Branch }): ReactNode {
       <ChipsField form={form} name="software" label="Practice software" options={toOptions(PRACTICE_SOFTWARE)} />
       <TextField form={form} name="parkingNotes" label="Parking" placeholder="Free lot behind the building" />
       <TextField form={form} name="dressNotes" label="What to wear" placeholder="Navy scrubs" />
-      {branch && <DeleteBranchButton branch={branch} onBeforeLeave={form.reset} />}
+      {isOnlyBranch && <Hint>This is your only branch, so it can’t be deleted.</Hint>}
+      {branch && !isOnlyBranch && <DeleteBranchButton branch={branch} onBeforeLeave={form.reset} />}
     </FormScreen>
   );
 }
@@ -56,7 +57,7 @@ export function BranchScreen({ route }: ScreenProps<'Branch'>): ReactNode {
       {({ branches }) => {
         const branch = branches.find(({ id }) => id === branchId);
         return branch ? (
-          <BranchForm branch={branch} />
+          <BranchForm branch={branch} isOnlyBranch={branches.length === 1} />
         ) : (
           <Screen title="Edit branch">
             <EmptyState icon="building" title="This branch was deleted." />

@@ -10,6 +10,22 @@ import { QueryView } from '../../ui/query-view';
 import { Text } from '../../ui/text';
 import { useDisclosure } from '../../ui/use-disclosure';
 
+function DeletionPreview({ branchId }: { branchId: string }): ReactNode {
+  return (
+    <QueryView query={useApiQuery(officesApi.previewBranchDeletion, { branchId })} skeletonCount={1}>
+      {({ openShiftCount, bookingCount }) => (
+        <Text>
+          This cancels{' '}
+          <Text isStrong>
+            {formatCount(openShiftCount, 'open shift')} and {formatCount(bookingCount, 'booking')}
+          </Text>
+          . Everyone affected is told. Past shifts stay in your history.
+        </Text>
+      )}
+    </QueryView>
+  );
+}
+
 /** `onBeforeLeave` discards the form's edits, so that leaving asks nothing about a branch that is gone. */
 export function DeleteBranchButton({
   branch,
@@ -20,7 +36,6 @@ export function DeleteBranchButton({
 }): ReactNode {
   const navigation = useAppNavigation();
   const sheet = useDisclosure();
-  const preview = useApiQuery(officesApi.previewBranchDeletion, { branchId: branch.id });
   const deletion = useCommand(officesApi.deleteBranch, {
     successMessage: 'Branch deleted',
     onSuccess() {
@@ -51,17 +66,7 @@ export function DeleteBranchButton({
           onClose={sheet.close}
           action={{ label: 'Delete branch', command: deletion, onPress: deleteBranch }}
         >
-          <QueryView query={preview} skeletonCount={1}>
-            {({ openShiftCount, bookingCount }) => (
-              <Text>
-                This cancels{' '}
-                <Text isStrong>
-                  {formatCount(openShiftCount, 'open shift')} and {formatCount(bookingCount, 'booking')}
-                </Text>
-                . Everyone affected is told. Past shifts stay in your history.
-              </Text>
-            )}
-          </QueryView>
+          <DeletionPreview branchId={branch.id} />
         </ConfirmSheet>
       )}
     </>

@@ -1,75 +1,68 @@
 import { formatAddress } from '@dental-shifts/domain/address';
-import { officesApi } from '@dental-shifts/domain/offices/api';
+import { officesApi, type Branch } from '@dental-shifts/domain/offices/api';
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../core/navigation';
 import { useApiQuery } from '../../core/queries';
 import { useCurrentUser } from '../../core/session';
-import { Avatar } from '../../ui/avatar';
-import { Card, Row, Stack } from '../../ui/layout';
+import { Card } from '../../ui/layout';
 import { ListCard, ListRow } from '../../ui/list-row';
 import { QueryView } from '../../ui/query-view';
-import { Screen } from '../../ui/screen';
-import { Hint, SectionTitle, Text } from '../../ui/text';
-import { AccountSections } from '../accounts/account-sections';
-import { BellButton } from '../notifications/bell-button';
-import { PushDeniedBanner } from '../notifications/push-denied-banner';
+import { Hint, SectionTitle } from '../../ui/text';
+import { AccountIdentity } from '../accounts/account-identity';
+import { AccountTab } from '../accounts/account-tab';
+
+function BranchList({ branches, isEditable }: { branches: Branch[]; isEditable: boolean }): ReactNode {
+  const navigation = useAppNavigation();
+  return (
+    <ListCard>
+      {branches.map((branch) => (
+        <ListRow
+          key={branch.id}
+          icon="building"
+          label={branch.name}
+          detail={formatAddress(branch.address)}
+          onPress={isEditable ? () => navigation.navigate('Branch', { branchId: branch.id }) : undefined}
+        />
+      ))}
+      {isEditable && (
+        <ListRow icon="plus" color="accent" label="Add a branch" onPress={() => navigation.navigate('Branch')} />
+      )}
+    </ListCard>
+  );
+}
+
+function TeamSection(): ReactNode {
+  const navigation = useAppNavigation();
+  return (
+    <>
+      <SectionTitle>Team</SectionTitle>
+      <ListCard>
+        <ListRow
+          icon="people"
+          label="Delegates"
+          detail="Let your team post and confirm shifts"
+          onPress={() => navigation.navigate('Delegates')}
+        />
+      </ListCard>
+    </>
+  );
+}
 
 export function SettingsScreen(): ReactNode {
-  const navigation = useAppNavigation();
-  const { kind, email } = useCurrentUser();
-  const isOwner = kind === 'officeOwner';
+  const isOwner = useCurrentUser().kind === 'officeOwner';
+  const query = useApiQuery(officesApi.getOffice, {});
+  const summary = query.data && (
+    <Card>
+      <AccountIdentity name={query.data.name} roleLabel={isOwner ? 'Owner' : 'Delegate'} />
+    </Card>
+  );
   return (
-    <Screen isRoot title="Settings" headerActions={<BellButton />}>
-      <PushDeniedBanner />
-      <QueryView query={useApiQuery(officesApi.getOffice, {})} skeletonCount={2}>
-        {({ name, branches }) => (
-          <>
-            <Card>
-              <Row gap={12}>
-                <Avatar name={name} />
-                <Stack gap={0} isFlexible>
-                  <Text variant="subheading">{name}</Text>
-                  <Hint>
-                    {isOwner ? 'Owner' : 'Delegate'} · {email}
-                  </Hint>
-                </Stack>
-              </Row>
-            </Card>
-            {isOwner && (
-              <ListCard>
-                <ListRow
-                  icon="people"
-                  label="Delegates"
-                  detail="Let your team post and confirm shifts"
-                  onPress={() => navigation.navigate('Delegates')}
-                />
-              </ListCard>
-            )}
-            <SectionTitle>Branches</SectionTitle>
-            <ListCard>
-              {branches.map((branch) => (
-                <ListRow
-                  key={branch.id}
-                  icon="building"
-                  label={branch.name}
-                  detail={formatAddress(branch.address)}
-                  onPress={isOwner ? () => navigation.navigate('Branch', { branchId: branch.id }) : undefined}
-                />
-              ))}
-              {isOwner && (
-                <ListRow
-                  icon="plus"
-                  color="accent"
-                  label="Add a branch"
-                  onPress={() => navigation.navigate('Branch')}
-                />
-              )}
-            </ListCard>
-            {!isOwner && <Hint>Only the owner can change branches and delegates.</Hint>}
-          </>
-        )}
+    <AccountTab title="Settings" summary={summary}>
+      <SectionTitle>Branches</SectionTitle>
+      <QueryView query={query} skeletonCount={2}>
+        {({ branches }) => <BranchList branches={branches} isEditable={isOwner} />}
       </QueryView>
-      <AccountSections />
-    </Screen>
+      {isOwner ? <TeamSection /> : <Hint>Only the owner can change branches and delegates.</Hint>}
+    </AccountTab>
   );
 }

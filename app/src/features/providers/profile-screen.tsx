@@ -1,61 +1,19 @@
 import { formatAddress } from '@dental-shifts/domain/address';
 import { licensesApi } from '@dental-shifts/domain/licenses/api';
 import { providersApi, type ProviderProfile } from '@dental-shifts/domain/providers/api';
-import { formatRating } from '@dental-shifts/domain/ratings/rating-summary';
-import { ROLE_LABELS } from '@dental-shifts/domain/roles';
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../core/navigation';
 import { useApiQuery } from '../../core/queries';
-import { useCurrentUser } from '../../core/session';
-import { Avatar } from '../../ui/avatar';
-import { Card, Divider, Row, Stack } from '../../ui/layout';
 import { ListCard, ListRow } from '../../ui/list-row';
 import { QueryView } from '../../ui/query-view';
-import { Screen } from '../../ui/screen';
-import { Hint, SectionTitle, Text } from '../../ui/text';
+import { SectionTitle } from '../../ui/text';
 import { useDisclosure } from '../../ui/use-disclosure';
-import { AccountSections } from '../accounts/account-sections';
+import { AccountTab } from '../accounts/account-tab';
 import { CalendarToggle } from '../calendar/calendar-toggle';
 import { SyncFailedNotice } from '../calendar/sync-failed-notice';
 import { DistanceSheet } from '../distance/distance-sheet';
 import { LICENSE_BADGES, formatExpiry } from '../licenses/license-card';
-import { BellButton } from '../notifications/bell-button';
-import { PushDeniedBanner } from '../notifications/push-denied-banner';
-
-function Statistic({ value, label }: { value: string | number; label: string }): ReactNode {
-  return (
-    <Stack gap={0} align="center" isFlexible>
-      <Text variant="heading">{value}</Text>
-      <Hint isCentered>{label}</Hint>
-    </Stack>
-  );
-}
-
-function RecordCard({ fullName, role, reliability, rating, completedShiftCount }: ProviderProfile): ReactNode {
-  return (
-    <Card>
-      <Row gap={12}>
-        <Avatar name={fullName} />
-        <Stack gap={0} isFlexible>
-          <Text variant="subheading">{fullName}</Text>
-          <Hint>
-            {ROLE_LABELS[role]} · {useCurrentUser().email}
-          </Hint>
-        </Stack>
-      </Row>
-      <Divider />
-      <Row align="flex-start">
-        <Statistic value={reliability} label="Reliability" />
-        {rating ? (
-          <Statistic value={formatRating(rating)} label="Average rating" />
-        ) : (
-          <Statistic value="–" label={formatRating(rating)} />
-        )}
-        <Statistic value={completedShiftCount} label="Shifts worked" />
-      </Row>
-    </Card>
-  );
-}
+import { RecordCard } from './record-card';
 
 function WorkSettings({ address, commuteMiles }: ProviderProfile): ReactNode {
   const navigation = useAppNavigation();
@@ -96,20 +54,12 @@ function WorkSettings({ address, commuteMiles }: ProviderProfile): ReactNode {
 }
 
 export function ProfileScreen(): ReactNode {
+  const query = useApiQuery(providersApi.getProfile, {});
   return (
-    <Screen isRoot title="Profile" headerActions={<BellButton />}>
-      <PushDeniedBanner />
+    <AccountTab title="Profile" summary={query.data && <RecordCard {...query.data} />}>
+      <SectionTitle>Your work</SectionTitle>
       <SyncFailedNotice />
-      <QueryView query={useApiQuery(providersApi.getProfile, {})}>
-        {(profile) => (
-          <>
-            <RecordCard {...profile} />
-            <SectionTitle>Your work</SectionTitle>
-            <WorkSettings {...profile} />
-          </>
-        )}
-      </QueryView>
-      <AccountSections />
-    </Screen>
+      <QueryView query={query}>{(profile) => <WorkSettings {...profile} />}</QueryView>
+    </AccountTab>
   );
 }
