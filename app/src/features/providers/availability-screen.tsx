@@ -9,7 +9,7 @@ import { useApiQuery } from '../../core/queries';
 import { useCommand } from '../../core/use-command';
 import { ChipsField, DatesField, SwitchField, WEEKDAY_OPTIONS } from '../../ui/form/choice-fields';
 import { FormScreen, LoadedScreen } from '../../ui/form/form-screen';
-import { FieldRow, RateField } from '../../ui/form/typed-fields';
+import { RateField } from '../../ui/form/typed-fields';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
 import { ListCard } from '../../ui/list-row';
 import { Text } from '../../ui/text';
@@ -46,9 +46,7 @@ function AvailabilityForm({ workWeekdays, daysOff, minRateCents, alertsOnEveryMa
         />
       </ListCard>
       <ChipsField form={form} name="workWeekdays" label="Days you work" options={WEEKDAY_OPTIONS} />
-      <FieldRow>
-        <RateField form={form} name="minRateCents" label="Lowest hourly rate" hint="Optional. Offices don't see it." />
-      </FieldRow>
+      <RateField form={form} name="minRateCents" label="Lowest hourly rate" hint="Optional. Offices don't see it." />
       <DatesField form={form} name="daysOff" label="Days off" today={today} />
     </FormScreen>
   );
