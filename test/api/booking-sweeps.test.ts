@@ -1,7 +1,8 @@
 import { shiftsApi } from '@dental-shifts/domain/shifts/api';
 import { expect } from 'vitest';
 import { applyToShift, bookShift, postSeries } from '../../dev/fixtures/shifts';
-import { getProfile, getProviderShift, runSweepsAt, test } from '../support/booking-test';
+import { runSweepsAt } from '../support/booking-steps';
+import { getProfile, getProviderShift, test } from '../support/booking-test';
 import { NEXT_MONDAY, TODAY, TOMORROW, type TestServer } from '../support/test-server';
 
 const SWEPT_TABLES = [

@@ -5,15 +5,8 @@ import { providersApi } from '@dental-shifts/domain/providers/api';
 import { expect } from 'vitest';
 import { AUSTIN_ADDRESS, type Account, type OfficeAccount } from '../../dev/fixtures/accounts';
 import { applyToShift, bookShift, postShift } from '../../dev/fixtures/shifts';
-import {
-  addFavorite,
-  cancelAsProvider,
-  createAddressAtMiles,
-  pickIds,
-  runSweepsAt,
-  setAvailability,
-  test,
-} from '../support/booking-test';
+import { addFavorite, createAddressAtMiles, runSweepsAt, setAvailability } from '../support/booking-steps';
+import { cancelAsProvider, pickIds, test } from '../support/booking-test';
 import { NEXT_MONDAY, TODAY, TOMORROW } from '../support/test-server';
 
 /** The centers of these ZIPs are about 17 and 74 miles from the default branch. */

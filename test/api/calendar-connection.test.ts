@@ -5,7 +5,8 @@ import { expect } from 'vitest';
 import { type Account } from '../../dev/fixtures/accounts';
 import { bookShift, postShift } from '../../dev/fixtures/shifts';
 import { listBellItems } from '../support/api-test';
-import { bookSeries, cancelAsProvider, listCalendarEvents, setAustinTime, test } from '../support/booking-test';
+import { bookSeries, listCalendarEvents, setAustinTime } from '../support/booking-steps';
+import { cancelAsProvider, test } from '../support/booking-test';
 import { connectCalendar, getConsentResult } from '../support/google-consent';
 import { NEXT_MONDAY, TODAY, TOMORROW } from '../support/test-server';
 

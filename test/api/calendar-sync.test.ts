@@ -5,7 +5,8 @@ import { describe, expect } from 'vitest';
 import { AUSTIN_ADDRESS, SAMPLE_PASSWORD, type Account } from '../../dev/fixtures/accounts';
 import { bookShift } from '../../dev/fixtures/shifts';
 import { listBellItems } from '../support/api-test';
-import { cancelAsOffice, cancelAsProvider, getOfficeShift, listCalendarEvents, test } from '../support/booking-test';
+import { listCalendarEvents } from '../support/booking-steps';
+import { cancelAsOffice, cancelAsProvider, getOfficeShift, test } from '../support/booking-test';
 import { connectCalendar } from '../support/google-consent';
 
 const SERVER_ERROR = { status: 503, reason: 'backendError' };

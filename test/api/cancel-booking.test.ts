@@ -3,16 +3,15 @@ import { moderationApi } from '@dental-shifts/domain/moderation/api';
 import { describe, expect } from 'vitest';
 import { applyToShift, bookShift, postSeries, postShift } from '../../dev/fixtures/shifts';
 import { listBellItems } from '../support/api-test';
+import { createAddressAtMiles, setAustinTime } from '../support/booking-steps';
 import {
   cancelAsOffice,
   cancelAsProvider,
   collectErrorMessages,
-  createAddressAtMiles,
   getOfficeShift,
   getProfile,
   getProviderShift,
   listNotifiedNames,
-  setAustinTime,
   test,
 } from '../support/booking-test';
 import { NEXT_MONDAY, TODAY, TOMORROW } from '../support/test-server';

@@ -5,7 +5,8 @@ import { shiftsApi } from '@dental-shifts/domain/shifts/api';
 import { expect } from 'vitest';
 import { AUSTIN_ADDRESS, type OfficeAccount } from '../../dev/fixtures/accounts';
 import { applyToShift, bookShift, postSeries, postShift } from '../../dev/fixtures/shifts';
-import { cancelAsOffice, pickIds, runSweepsAt, test } from '../support/booking-test';
+import { runSweepsAt } from '../support/booking-steps';
+import { cancelAsOffice, pickIds, test } from '../support/booking-test';
 import { TODAY, TOMORROW } from '../support/test-server';
 
 async function listShifts(office: OfficeAccount, list: 'open' | 'booked' | 'past', branchId?: string) {

@@ -1,14 +1,13 @@
 import { bookingsApi } from '@dental-shifts/domain/bookings/api';
 import { expect } from 'vitest';
 import { type Account } from '../../dev/fixtures/accounts';
+import { runSweepsAt, setAustinTime } from '../support/booking-steps';
 import {
   cancelAsProvider,
   collectErrorMessages,
   getOfficeShift,
   getProfile,
   listNotifiedNames,
-  runSweepsAt,
-  setAustinTime,
   test,
 } from '../support/booking-test';
 import { NEXT_MONDAY } from '../support/test-server';

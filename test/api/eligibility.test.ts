@@ -6,7 +6,8 @@ import { checkEligibility } from '@dental-shifts/server/views/eligibility';
 import { isEligibleFor } from '@dental-shifts/server/views/provider-conditions';
 import { expect } from 'vitest';
 import { applyToShift, bookShift, postSeries } from '../../dev/fixtures/shifts';
-import { getProviderShift, pickIds, runSweepsAt, test } from '../support/booking-test';
+import { runSweepsAt } from '../support/booking-steps';
+import { getProviderShift, pickIds, test } from '../support/booking-test';
 
 test('an unverified provider sees the shift, and applying gives the reason', async ({ server, shiftId }) => {
   const provider = await server.createProvider({ isVerified: false });

@@ -2,8 +2,8 @@ import { hiringApi } from '@dental-shifts/domain/hiring/api';
 import { expect } from 'vitest';
 import { type Account, type OfficeAccount } from '../../dev/fixtures/accounts';
 import { postShift } from '../../dev/fixtures/shifts';
+import { addFavorite } from '../support/booking-steps';
 import {
-  addFavorite,
   collectErrorMessages,
   getOfficeShift,
   getProviderShift,

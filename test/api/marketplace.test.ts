@@ -5,14 +5,8 @@ import { providersApi } from '@dental-shifts/domain/providers/api';
 import { expect } from 'vitest';
 import { AUSTIN_ADDRESS, type Account } from '../../dev/fixtures/accounts';
 import { bookShift, postShift } from '../../dev/fixtures/shifts';
-import {
-  cancelAsOffice,
-  createAddressAtMiles,
-  getProviderShift,
-  pickIds,
-  setAustinTime,
-  test,
-} from '../support/booking-test';
+import { createAddressAtMiles, setAustinTime } from '../support/booking-steps';
+import { cancelAsOffice, getProviderShift, pickIds, test } from '../support/booking-test';
 import { NEXT_MONDAY } from '../support/test-server';
 
 const DALLAS_ADDRESS = { ...AUSTIN_ADDRESS, city: 'Dallas', zip: '75201' };

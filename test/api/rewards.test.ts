@@ -4,7 +4,8 @@ import { expect } from 'vitest';
 import { type Account, type OfficeAccount } from '../../dev/fixtures/accounts';
 import { SUPPORT_EMAIL } from '../../dev/stand-ins/start-stand-ins';
 import { listBellItems } from '../support/api-test';
-import { bookSeries, runSweepsAt, test } from '../support/booking-test';
+import { bookSeries, runSweepsAt } from '../support/booking-steps';
+import { test } from '../support/booking-test';
 import { TODAY, type TestServer } from '../support/test-server';
 
 const TEN_DATES = listDates(TODAY, '2027-03-10');

@@ -4,7 +4,8 @@ import { scheduleApi } from '@dental-shifts/domain/schedule/api';
 import { expect } from 'vitest';
 import { type Account } from '../../dev/fixtures/accounts';
 import { applyToShift, bookShift, postSeries, postShift } from '../../dev/fixtures/shifts';
-import { cancelAsProvider, pickIds, setAustinTime, test } from '../support/booking-test';
+import { setAustinTime } from '../support/booking-steps';
+import { cancelAsProvider, pickIds, test } from '../support/booking-test';
 import { TODAY } from '../support/test-server';
 
 async function listUpcomingIds(provider: Account, list: 'booked' | 'applied' | 'pinged') {

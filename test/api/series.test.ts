@@ -10,8 +10,8 @@ import { expect } from 'vitest';
 import { type OfficeAccount } from '../../dev/fixtures/accounts';
 import { applyToShift, postSeries, postShift } from '../../dev/fixtures/shifts';
 import { listBellItems } from '../support/api-test';
+import { bookSeries } from '../support/booking-steps';
 import {
-  bookSeries,
   cancelAsOffice,
   cancelAsProvider,
   getOfficeShift,
