@@ -7,7 +7,7 @@ import { type OfficeAccount } from '../../dev/fixtures/accounts';
 import { applyToShift, bookShift, postShift } from '../../dev/fixtures/shifts';
 import { listBellItems } from '../support/api-test';
 import { setAustinTime } from '../support/booking-steps';
-import { getProfile, test } from '../support/booking-test';
+import { getProfile, sharedServerTest as test } from '../support/booking-test';
 import { NEXT_MONDAY } from '../support/test-server';
 
 async function listApplicants(office: OfficeAccount, shiftId: string) {

@@ -1,7 +1,7 @@
 import { calendarApi } from '@dental-shifts/domain/calendar/api';
 import { expect } from 'vitest';
 import { bookShift } from '../../dev/fixtures/shifts';
-import { cancelAsProvider, test } from '../support/booking-test';
+import { cancelAsProvider, sharedServerTest as test } from '../support/booking-test';
 
 test('the .ics file holds the agreed hours and the escaped address', async ({ office, provider, shiftId }) => {
   const bookingId = await bookShift(office, provider, shiftId, { startTime: '09:00' });

@@ -12,7 +12,7 @@ import {
   getProfile,
   getProviderShift,
   listNotifiedNames,
-  test,
+  sharedServerTest as test,
 } from '../support/booking-test';
 import { NEXT_MONDAY, TODAY, TOMORROW } from '../support/test-server';
 

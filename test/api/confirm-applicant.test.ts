@@ -4,7 +4,7 @@ import { expect } from 'vitest';
 import { applyToShift, bookShift, postShift } from '../../dev/fixtures/shifts';
 import { listBellItems } from '../support/api-test';
 import { setAustinTime } from '../support/booking-steps';
-import { getOfficeShift, getProviderShift, test } from '../support/booking-test';
+import { getOfficeShift, getProviderShift, sharedServerTest as test } from '../support/booking-test';
 import { NEXT_MONDAY } from '../support/test-server';
 
 test('both sides see the agreed terms after a counter is accepted', async ({ office, provider, shiftId }) => {

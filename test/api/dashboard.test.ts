@@ -6,7 +6,7 @@ import { expect } from 'vitest';
 import { AUSTIN_ADDRESS, type OfficeAccount } from '../../dev/fixtures/accounts';
 import { applyToShift, bookShift, postSeries, postShift } from '../../dev/fixtures/shifts';
 import { runSweepsAt } from '../support/booking-steps';
-import { cancelAsOffice, pickIds, test } from '../support/booking-test';
+import { cancelAsOffice, pickIds, sharedServerTest as test } from '../support/booking-test';
 import { TODAY, TOMORROW } from '../support/test-server';
 
 async function listShifts(office: OfficeAccount, list: 'open' | 'booked' | 'past', branchId?: string) {

@@ -3,7 +3,7 @@ import { shiftsApi } from '@dental-shifts/domain/shifts/api';
 import { expect } from 'vitest';
 import { applyToShift, bookShift, postSeries, postShift } from '../../dev/fixtures/shifts';
 import { listBellItems } from '../support/api-test';
-import { getProviderShift, test } from '../support/booking-test';
+import { getProviderShift, sharedServerTest as test } from '../support/booking-test';
 import { NEXT_MONDAY, TOMORROW } from '../support/test-server';
 
 test('bulk delete removes the open shifts and reports each failure', async ({ server, office, provider }) => {

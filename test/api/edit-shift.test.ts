@@ -6,7 +6,7 @@ import { expect } from 'vitest';
 import { type OfficeAccount } from '../../dev/fixtures/accounts';
 import { applyToShift, bookShift, type PostingFields } from '../../dev/fixtures/shifts';
 import { listBellItems } from '../support/api-test';
-import { getOfficeShift, getProviderShift, test } from '../support/booking-test';
+import { getOfficeShift, getProviderShift, sharedServerTest as test } from '../support/booking-test';
 
 async function editShift(
   office: OfficeAccount,

@@ -4,7 +4,7 @@ import { expect } from 'vitest';
 import { type Account, type OfficeAccount } from '../../dev/fixtures/accounts';
 import { applyToShift, bookShift } from '../../dev/fixtures/shifts';
 import { listBellItems } from '../support/api-test';
-import { getProviderShift, listNotifiedNames, pickIds, test } from '../support/booking-test';
+import { getProviderShift, listNotifiedNames, pickIds, sharedServerTest as test } from '../support/booking-test';
 
 /** Returns one error message per provider, or null for one who was pinged. */
 async function sendPings(office: OfficeAccount, shiftId: string, providers: Account[]) {

@@ -4,7 +4,7 @@ import { expect } from 'vitest';
 import { AUSTIN_ADDRESS } from '../../dev/fixtures/accounts';
 import { DEFAULT_POSTING, postSeries, postShift } from '../../dev/fixtures/shifts';
 import { setAustinTime } from '../support/booking-steps';
-import { getOfficeShift, test } from '../support/booking-test';
+import { getOfficeShift, sharedServerTest as test } from '../support/booking-test';
 import { NEXT_MONDAY, TODAY, TOMORROW } from '../support/test-server';
 
 test("a shift keeps its local date and times, and takes its branch's address and zone", async ({ office }) => {

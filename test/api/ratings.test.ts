@@ -6,7 +6,7 @@ import { SAMPLE_PASSWORD, type Account } from '../../dev/fixtures/accounts';
 import { bookShift, postShift } from '../../dev/fixtures/shifts';
 import { listBellItems } from '../support/api-test';
 import { runSweepsAt, setAustinTime } from '../support/booking-steps';
-import { getProfile, getProviderShift, listNotifiedNames, test } from '../support/booking-test';
+import { getProfile, getProviderShift, listNotifiedNames, sharedServerTest as test } from '../support/booking-test';
 import { NEXT_MONDAY, TODAY } from '../support/test-server';
 
 function rateCounterpart(rater: Account, bookingId: string, stars: number) {

@@ -2,7 +2,7 @@ import { bookingsApi } from '@dental-shifts/domain/bookings/api';
 import { expect } from 'vitest';
 import { listBellItems } from '../support/api-test';
 import { bookSeries, runSweepsAt } from '../support/booking-steps';
-import { cancelAsProvider, collectErrorMessages, getProfile, test } from '../support/booking-test';
+import { cancelAsProvider, collectErrorMessages, getProfile, sharedServerTest as test } from '../support/booking-test';
 import { NEXT_MONDAY, TODAY, TOMORROW } from '../support/test-server';
 
 test('the history lists every change with its reason, newest first', async ({

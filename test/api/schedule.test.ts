@@ -5,7 +5,7 @@ import { expect } from 'vitest';
 import { type Account } from '../../dev/fixtures/accounts';
 import { applyToShift, bookShift, postSeries, postShift } from '../../dev/fixtures/shifts';
 import { setAustinTime } from '../support/booking-steps';
-import { cancelAsProvider, pickIds, test } from '../support/booking-test';
+import { cancelAsProvider, pickIds, sharedServerTest as test } from '../support/booking-test';
 import { TODAY } from '../support/test-server';
 
 async function listUpcomingIds(provider: Account, list: 'booked' | 'applied' | 'pinged') {

@@ -1,9 +1,10 @@
 import { loadConfig, type Settings } from '@dental-shifts/server/config';
 import type { Calendar } from '@dental-shifts/server/services/calendar';
 import { createGoogleCalendar } from '@dental-shifts/server/services/google-calendar';
-import { test as baseTest, expect } from 'vitest';
-import { startStandIns, type StandIns } from '../../dev/stand-ins/start-stand-ins';
+import { expect } from 'vitest';
+import type { StandIns } from '../../dev/stand-ins/start-stand-ins';
 import { submitConsent } from '../support/google-consent';
+import { test as standInTest } from '../support/stand-in-test';
 
 const GOOGLE_ACCOUNT = 'hana@example.com';
 const EVENT_ID = '0b9f6c1e-5d2a-4c7b-9e3f-8a1d2c3b4e5f';
@@ -33,12 +34,7 @@ async function getAuthorizationCode(calendar: Calendar) {
   return callbackUrl.searchParams.get('code')!;
 }
 
-const test = baseTest.extend<{ standIns: StandIns; calendar: Calendar; refreshToken: string }>({
-  standIns: async ({}, provide) => {
-    const standIns = await startStandIns();
-    await provide(standIns);
-    await standIns.stop();
-  },
+const test = standInTest.extend<{ calendar: Calendar; refreshToken: string }>({
   calendar: ({ standIns }, provide) => provide(createCalendar(standIns)),
   refreshToken: async ({ calendar }, provide) =>
     provide(await calendar.exchangeCode(await getAuthorizationCode(calendar))),

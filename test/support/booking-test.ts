@@ -6,19 +6,31 @@ import { shiftsApi } from '@dental-shifts/domain/shifts/api';
 import type { Account, OfficeAccount } from '../../dev/fixtures/accounts';
 import { bookShift, postShift } from '../../dev/fixtures/shifts';
 import { listBellItems, test as apiTest } from './api-test';
+import { test as baseSharedServerTest } from './shared-server-test';
 import { NEXT_MONDAY } from './test-server';
 
-interface Fixtures {
+interface BookingFixtures {
   /** A shift of `office` next Monday: arrival at 7:45 AM, 8:00 AM to 5:00 PM, $50/h. */
   shiftId: string;
   /** The booking of that shift by `provider`. */
   bookingId: string;
 }
 
-export const test = apiTest.extend<Fixtures>({
-  shiftId: async ({ office }, provide) => provide(await postShift(office, NEXT_MONDAY)),
-  bookingId: async ({ office, provider, shiftId }, provide) => provide(await bookShift(office, provider, shiftId)),
-});
+type ProvideId = (id: string) => Promise<void>;
+
+const bookingFixtures = {
+  shiftId: async ({ office }: { office: OfficeAccount }, provide: ProvideId) =>
+    provide(await postShift(office, NEXT_MONDAY)),
+  bookingId: async (
+    { office, provider, shiftId }: { office: OfficeAccount; provider: Account; shiftId: string },
+    provide: ProvideId,
+  ) => provide(await bookShift(office, provider, shiftId)),
+};
+
+export const test = apiTest.extend<BookingFixtures>(bookingFixtures);
+
+/** Faster than `test`, for a file whose tests assert only on the rows that they create. */
+export const sharedServerTest = baseSharedServerTest.extend<BookingFixtures>(bookingFixtures);
 
 export function getOfficeShift(office: OfficeAccount, shiftId: string) {
   return office.call(shiftsApi.getOfficeShift, { shiftId });
@@ -60,3 +72,5 @@ export async function collectErrorMessages(calls: Promise<unknown>[]) {
 export function pickIds(items: { id: string }[]) {
   return items.map(({ id }) => id);
 }
+
+export { listCalendarEvents } from './booking-steps';
