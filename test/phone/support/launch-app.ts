@@ -1,0 +1,47 @@
+import { cleanupAsync, renderAsync } from '@testing-library/react-native';
+import React from 'react';
+import type { Device } from './device';
+import { mockFiles } from './mocks/files';
+import { mockLinks } from './mocks/links';
+import { mockNetwork } from './mocks/network';
+import { mockLocation, mockNotifications } from './mocks/permissions';
+import { mockStorage } from './mocks/storage';
+import { mockViews } from './mocks/views';
+
+const timers = new Set<ReturnType<typeof setTimeout>>();
+const { setTimeout: startTimer } = globalThis;
+
+// A quit app runs no timers, such as the cache's delayed write, and none of them may keep Jest from exiting.
+globalThis.setTimeout = ((...parameters: Parameters<typeof setTimeout>) => {
+  const timer = startTimer(...parameters).unref();
+  timers.add(timer);
+  return timer;
+}) as typeof setTimeout;
+
+export async function quitApp() {
+  await cleanupAsync();
+  for (const timer of timers) clearTimeout(timer);
+  timers.clear();
+}
+
+/** A cold start: every module is loaded anew, so only what `device` holds remains from an earlier launch. */
+export async function launchApp(device: Device, launchUrl: string | null = null) {
+  await quitApp();
+  device.events.removeAllListeners();
+  jest.resetModules();
+  // The test renderer keeps the instance of React that it first loaded.
+  jest.doMock('react', () => React);
+
+  mockNetwork(device);
+  mockStorage(device);
+  mockFiles(device);
+  mockNotifications(device);
+  mockLocation(device);
+  mockLinks(device, launchUrl);
+  mockViews(device);
+
+  const { App } = jest.requireActual('../../../app/src/shell/app');
+  // The app loads this lazily, where compiling it would count against the timeout of a `findBy` query.
+  jest.requireActual('../../../app/src/shell/signed-in-app');
+  await renderAsync(React.createElement(App));
+}
