@@ -3,8 +3,6 @@ import { parseArgs } from 'node:util';
 import { z } from 'zod';
 import { runSimulation } from './simulate';
 
-const MAX_PRINTED_VIOLATIONS = 20;
-
 const argumentsSchema = z.object({
   seed: z.coerce.number().pipe(z.int32()).default(randomInt(1_000_000)),
   operations: z.coerce.number().int().positive().default(5000),
@@ -23,7 +21,7 @@ const { outcomeCounts, faultCounts, violations, databaseName, logPath } = await 
 console.table(outcomeCounts);
 console.table(faultCounts);
 
-for (const violation of violations.slice(0, MAX_PRINTED_VIOLATIONS)) console.error(`Violated: ${violation}`);
+for (const violation of violations) console.error(`Violated: ${violation}`);
 console.log(`seed=${seed} violations=${violations.length} seconds=${Math.round(process.uptime())}`);
 if (violations.length > 0) {
   console.error(`Kept for inspection: the database ${databaseName} and ${logPath}`);
