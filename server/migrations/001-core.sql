@@ -17,6 +17,7 @@ CREATE TABLE rate_limits (
   points integer NOT NULL DEFAULT 0,
   expire bigint
 );
+CREATE INDEX ON rate_limits (expire);
 
 -- Every command that a staff user committed. The path holds the ids of its subjects.
 CREATE TABLE staff_actions (

@@ -51,8 +51,8 @@ WITH (
 );
 CREATE INDEX shifts_search ON shifts (role, cell, starts_at, id)
   INCLUDE (local_date, ends_at, x, y, z, office_id, series_id) WHERE status = 'open';
-CREATE INDEX ON shifts (ends_at) WHERE status = 'open';
-CREATE INDEX ON shifts (office_id, status, starts_at, id);
+CREATE INDEX ON shifts (ends_at) INCLUDE (id) WHERE status = 'open';
+CREATE INDEX ON shifts (office_id, status, starts_at, id) INCLUDE (ends_at);
 CREATE INDEX ON shifts (branch_id, status, starts_at, id);
 CREATE INDEX ON shifts (branch_id, role, posted_at);
 CREATE INDEX ON shifts (series_id, status, starts_at, id) INCLUDE (local_date, ends_at) WHERE series_id IS NOT NULL;

@@ -8,14 +8,16 @@ import { getParty } from './party';
 /** SQL on `conversations`. A blocked pair keeps only the conversation of a booking that has not finished. */
 export function isConversationVisible(viewer: Viewer): RawBuilder<boolean> {
   const party = getParty(viewer);
-  return sql`(${sql.ref(`conversations.${party.column}`)} = ${party.id} AND (
-    NOT ${isBlockedPair(sql.ref('conversations.providerId'), sql.ref('conversations.officeId'))}
-    OR EXISTS (
-      SELECT FROM bookings AS held
-      WHERE held.shift_id = conversations.shift_id AND held.provider_id = conversations.provider_id
-        AND held.status IN ('confirmed', 'disputed')
-    )
-  ))`;
+  // The viewer's id and the scalar subquery keep the planner from hashing every block and booking in the database.
+  const isBlocked =
+    party.side === 'office'
+      ? isBlockedPair(sql.ref('conversations.providerId'), party.id)
+      : isBlockedPair(party.id, sql.ref('conversations.officeId'));
+  return sql`(${sql.ref(`conversations.${party.column}`)} = ${party.id} AND (NOT ${isBlocked} OR (
+    SELECT count(*) > 0 FROM bookings AS held
+    WHERE held.shift_id = conversations.shift_id AND held.provider_id = conversations.provider_id
+      AND held.status IN ('confirmed', 'disputed')
+  )))`;
 }
 
 export function loadOwnConversation(

@@ -28,6 +28,10 @@ export function isFavorite(providerId: Value<string>, officeId: Value<string>): 
   return sql`EXISTS (SELECT FROM favorites WHERE favorites.provider_id = ${providerId} AND favorites.office_id = ${officeId})`;
 }
 
+export function buildFavoriteIds(officeId: string): RawBuilder<string[]> {
+  return sql`ARRAY(SELECT provider_id FROM favorites WHERE favorites.office_id = ${officeId})`;
+}
+
 /** An application that awaits an answer, or that the office declined. */
 export function hasStandingApplication(providerId: Value<string>, shiftId: string): RawBuilder<boolean> {
   return sql`EXISTS (
@@ -37,7 +41,7 @@ export function hasStandingApplication(providerId: Value<string>, shiftId: strin
   )`;
 }
 
-/** Matches the `bookings_no_overlap` constraint, whose index it uses. */
+/** Matches the `bookings_no_overlap` constraint, in a form for a B-tree, which is faster than the constraint's index. */
 export function hasOverlappingBooking(
   providerId: Value<string>,
   period: { arrivesAt: Value<Date>; endsAt: Value<Date> },
@@ -45,7 +49,7 @@ export function hasOverlappingBooking(
   return sql`EXISTS (
     SELECT FROM bookings AS held
     WHERE held.provider_id = ${providerId} AND held.status <> 'cancelled'
-      AND tstzrange(held.arrives_at, held.ends_at) && tstzrange(${period.arrivesAt}, ${period.endsAt})
+      AND held.ends_at > ${period.arrivesAt} AND held.arrives_at < ${period.endsAt}
   )`;
 }
 

@@ -50,8 +50,8 @@ export function selectProviderShifts(db: Database, providerId: Value<string>): S
 
 export function toProviderShift(row: ProviderShiftRow, origin: Coordinates, now: Date): ProviderShift {
   const { application } = row;
-  return {
-    ...toShiftSummary(row, now),
+  // In Node 20, adding properties after a spread is many times slower than `Object.assign`.
+  return Object.assign(toShiftSummary(row, now), {
     distanceMiles: measureMiles(origin, row),
     bookingId: row.bookingId,
     hasClash: row.hasClash,
@@ -61,5 +61,5 @@ export function toProviderShift(row: ProviderShiftRow, origin: Coordinates, now:
       terms: applyOffer(row, application),
       hasLapsed: hasApplicationLapsed({ ...application, appliedAt: new Date(application.appliedAt) }, row, now),
     },
-  };
+  });
 }

@@ -1,8 +1,8 @@
 import type { Coordinates } from '@dental-shifts/domain/distance';
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import type { Database } from '../../core/database';
 import { isWithinMiles } from '../../geo/grid';
-import { isFavorite, type ProviderQuery } from '../../views/provider-conditions';
+import type { ProviderQuery } from '../../views/provider-conditions';
 import { buildWholeMilesFrom } from '../../views/provider-summary';
 
 /** Tried in turn before the full radius, so that a search in a city reads a neighborhood instead of the whole metro. */
@@ -15,8 +15,8 @@ interface NearestSearch {
   limit: number;
   /** The last provider of the previous page. */
   after?: [miles: number, id: string];
-  /** Separate from `candidates`, because favorites are so few that the search should start from them. */
-  favoritesOfOfficeId?: string;
+  /** Restricts the search to a short list, which is then read instead of the surrounding area. */
+  providerIds?: Expression<string[]>;
 }
 
 interface NearbyProvider {
@@ -26,7 +26,7 @@ interface NearbyProvider {
 
 /** Sorts index entries first, so that the conditions of `candidates` are checked only until `limit` is reached. */
 function searchRadius(db: Database, search: NearestSearch, radiusMiles: number): Promise<NearbyProvider[]> {
-  const { candidates, center, limit, after, favoritesOfOfficeId } = search;
+  const { candidates, center, limit, after, providerIds } = search;
   const miles = buildWholeMilesFrom(center);
   let nearestFirst = db
     .selectFrom('providerProfiles')
@@ -35,8 +35,7 @@ function searchRadius(db: Database, search: NearestSearch, radiusMiles: number):
     .orderBy('miles')
     .orderBy('id');
   if (after) nearestFirst = nearestFirst.where(sql<boolean>`(${miles}, provider_id) > (${sql.join(after)})`);
-  if (favoritesOfOfficeId)
-    nearestFirst = nearestFirst.where(isFavorite(sql.ref('providerProfiles.providerId'), favoritesOfOfficeId));
+  if (providerIds) nearestFirst = nearestFirst.where('providerId', '=', sql<string>`ANY(${providerIds})`);
 
   const match = candidates.select('providers.id').where('providers.id', '=', sql.ref<string>('nearby.id')).limit(1);
   return db
@@ -51,6 +50,8 @@ function searchRadius(db: Database, search: NearestSearch, radiusMiles: number):
 
 /** Returns the first `limit` candidates within `maxMiles`, ordered by whole miles and then by id. */
 export async function findNearestProviders(db: Database, search: NearestSearch): Promise<NearbyProvider[]> {
+  if (search.providerIds) return searchRadius(db, search, search.maxMiles);
+
   const minMiles = search.after?.[0] ?? 0;
   for (const radiusMiles of INNER_RADII_MILES.filter((miles) => miles > minMiles && miles < search.maxMiles)) {
     const providers = await searchRadius(db, search, radiusMiles);

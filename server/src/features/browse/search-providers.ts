@@ -3,7 +3,7 @@ import { PAGE_SIZE } from '@dental-shifts/domain/paging';
 import { loadOwnBranch } from '../../access/branches';
 import { decodeCursor, toPage } from '../../core/paging';
 import { defineRoute } from '../../core/route';
-import { HAS_VERIFIED_LICENSE, selectReachableProviders } from '../../views/provider-conditions';
+import { HAS_VERIFIED_LICENSE, buildFavoriteIds, selectReachableProviders } from '../../views/provider-conditions';
 import { loadProviderSummaries } from '../../views/provider-summary';
 import { findNearestProviders } from './find-nearest-providers';
 
@@ -19,7 +19,7 @@ export const searchProviders = defineRoute(
       maxMiles,
       limit: PAGE_SIZE + 1,
       after: cursor === undefined ? undefined : decodeCursor(cursor),
-      favoritesOfOfficeId: list === 'favorites' ? actor.officeId : undefined,
+      providerIds: list === 'favorites' ? buildFavoriteIds(actor.officeId) : undefined,
     });
 
     const getSummary = await loadProviderSummaries(

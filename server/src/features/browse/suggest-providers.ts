@@ -1,13 +1,15 @@
 import { browseApi } from '@dental-shifts/domain/browse/api';
 import { MAX_COMMUTE_MILES } from '@dental-shifts/domain/distance';
 import { MAX_PINGS_PER_REQUEST } from '@dental-shifts/domain/pings/api';
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { loadOwnShift } from '../../access/shifts';
 import type { Database, Row } from '../../core/database';
+import type { DB } from '../../core/database-types';
 import { defineRoute } from '../../core/route';
 import { isWithinMiles } from '../../geo/grid';
 import {
   PROVIDER_ID,
+  buildFavoriteIds,
   hasStandingApplication,
   isAvailableFor,
   isEligibleFor,
@@ -29,6 +31,18 @@ function selectSuitableProviders(db: Database, shift: Row<'shifts'>): ProviderQu
     .where((eb) => eb.not(hasStandingApplication(PROVIDER_ID, shift.id)));
 }
 
+function selectPastWork(
+  db: Database,
+  officeId: string,
+): SelectQueryBuilder<DB, 'bookings', { providerId: string; shiftCount: number }> {
+  return db
+    .selectFrom('bookings')
+    .select(({ fn }) => ['providerId', fn.countAll<number>().as('shiftCount')])
+    .where('officeId', '=', officeId)
+    .where('status', '=', 'completed')
+    .groupBy('providerId');
+}
+
 /**
  * SQL: the provider could be among the suggestions. When the nearest fully reliable providers fill the list, only
  * the office's favorites and past workers can outrank them, so the rest of the metro need not be ranked.
@@ -42,23 +56,16 @@ async function buildShortlistCondition(db: Database, shift: Row<'shifts'>): Prom
   });
   if (nearest.length < MAX_PINGS_PER_REQUEST)
     return isWithinMiles('provider_profiles.origin_', shift, MAX_COMMUTE_MILES);
-  return sql`provider_profiles.provider_id = ANY(${nearest.map(({ id }) => id)} || ARRAY(
-    SELECT provider_id FROM favorites WHERE office_id = ${shift.officeId}
-    UNION SELECT provider_id FROM bookings WHERE office_id = ${shift.officeId} AND status = 'completed'
-  ))`;
+
+  const nearestIds = nearest.map(({ id }) => id);
+  const pastWorkerIds = sql`ARRAY(SELECT provider_id FROM ${selectPastWork(db, shift.officeId)} AS worked)`;
+  return sql`provider_profiles.provider_id = ANY(${nearestIds} || ${buildFavoriteIds(shift.officeId)} || ${pastWorkerIds})`;
 }
 
 export const suggestProviders = defineRoute(browseApi.suggestProviders, async ({ db, actor }, { shiftId }) => {
   const shift = await loadOwnShift(db, actor, shiftId);
-  const pastWork = db
-    .selectFrom('bookings')
-    .select(({ fn }) => ['providerId', fn.countAll<number>().as('shiftCount')])
-    .where('officeId', '=', actor.officeId)
-    .where('status', '=', 'completed')
-    .groupBy('providerId');
-
   const rows = await selectSuitableProviders(db, shift)
-    .leftJoin(pastWork.as('pastWork'), 'pastWork.providerId', 'providers.id')
+    .leftJoin(selectPastWork(db, actor.officeId).as('pastWork'), 'pastWork.providerId', 'providers.id')
     .select([
       'providers.id',
       'pastWork.shiftCount',

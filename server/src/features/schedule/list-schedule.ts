@@ -2,7 +2,7 @@ import { DAY_MS, addMilliseconds } from '@dental-shifts/domain/duration';
 import { getMonthEnd, getMonthStart } from '@dental-shifts/domain/local-date';
 import { scheduleApi, type ScheduleList } from '@dental-shifts/domain/schedule/api';
 import { sql, type RawBuilder } from 'kysely';
-import { loadOwnProfile } from '../../access/providers';
+import { loadSearchProfile } from '../../access/providers';
 import { paginateQuery, toPage } from '../../core/paging';
 import { defineRoute, type RequestContext } from '../../core/route';
 import { isBlockedPair } from '../../views/provider-conditions';
@@ -10,15 +10,15 @@ import { chooseOrigin, selectProviderShifts, toProviderShift, type ProviderShift
 import { isShiftOpen } from '../../views/shift-status';
 import type { ShiftSummaryQuery } from '../../views/shift-summary';
 
-/** `earliestStart` only bounds the index range over the provider's booking history. */
+/** `earliestEnd` only bounds the index range over the provider's booking history. */
 function selectScheduleShifts(
   { db, actor, now }: RequestContext<'provider'>,
   lists: ScheduleList[],
-  earliestStart: Date,
+  earliestEnd: Date,
 ): ShiftSummaryQuery<ProviderShiftRow> {
   const isOwn = sql`provider_id = ${actor.userId}`;
   const shiftIdsByList: Record<ScheduleList, RawBuilder<unknown>> = {
-    booked: sql`SELECT shift_id FROM bookings WHERE ${isOwn} AND status <> 'cancelled' AND starts_at >= ${earliestStart}`,
+    booked: sql`SELECT shift_id FROM bookings WHERE ${isOwn} AND status <> 'cancelled' AND ends_at >= ${earliestEnd}`,
     applied: sql`SELECT shift_id FROM applications WHERE ${isOwn} AND status IN ('pending', 'countered')`,
     pinged: sql`SELECT shift_id FROM pings WHERE ${isOwn} AND status = 'sent'`,
   };
@@ -38,7 +38,7 @@ function selectScheduleShifts(
 }
 
 export const listMonthShifts = defineRoute(scheduleApi.listMonthShifts, async (context, { date }) => {
-  const origin = chooseOrigin(await loadOwnProfile(context.db, context.actor.userId));
+  const origin = chooseOrigin(await loadSearchProfile(context.db, context.actor.userId));
   const rows = await selectScheduleShifts(context, ['booked', 'applied'], new Date(getMonthStart(date)))
     .where((eb) => eb.between('localDate', getMonthStart(date), getMonthEnd(date)))
     .orderBy('shifts.startsAt')
@@ -48,7 +48,7 @@ export const listMonthShifts = defineRoute(scheduleApi.listMonthShifts, async (c
 
 export const listUpcomingShifts = defineRoute(scheduleApi.listUpcomingShifts, async (context, { list, cursor }) => {
   const { db, actor, now } = context;
-  const origin = chooseOrigin(await loadOwnProfile(db, actor.userId));
+  const origin = chooseOrigin(await loadSearchProfile(db, actor.userId));
   const query = selectScheduleShifts(context, [list], addMilliseconds(now, -2 * DAY_MS)).where(
     ({ fn }) => fn.coalesce('bookings.endsAt', 'shifts.endsAt'),
     '>',
