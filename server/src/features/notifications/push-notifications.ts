@@ -1,5 +1,5 @@
 import { DAY_MS, MINUTE_MS, addMilliseconds } from '@dental-shifts/domain/duration';
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import { defineJob, defineSweep, type JobContext } from '../../core/jobs';
 import type { PushResult } from '../../services/push';
 import { formatNotificationBody, toNotificationTarget } from './list-notifications';
@@ -59,10 +59,16 @@ export const pushNotifications = defineJob<{ batchKey: string }>(
   },
 );
 
+/** A locked ticket is being deleted by another transaction. Skipping it loses nothing and rules out a deadlock. */
+async function deletePushTickets({ db }: JobContext, condition: Expression<boolean>): Promise<void> {
+  const ticketIds = db.selectFrom('pushTickets').select('ticketId').where(condition).forUpdate().skipLocked();
+  await db.deleteFrom('pushTickets').where('ticketId', 'in', ticketIds).execute();
+}
+
 /** A ticket only means "queued". Its receipt tells whether the device still exists. */
 export const checkPushReceipts = defineSweep('check-push-receipts', async (context) => {
   const { db, now, services } = context;
-  await db.deleteFrom('pushTickets').where('sentAt', '<', addMilliseconds(now, -RECEIPT_LIFETIME_MS)).execute();
+  await deletePushTickets(context, sql`sent_at < ${addMilliseconds(now, -RECEIPT_LIFETIME_MS)}`);
   const tickets = await db
     .selectFrom('pushTickets')
     .selectAll()
@@ -71,8 +77,5 @@ export const checkPushReceipts = defineSweep('check-push-receipts', async (conte
 
   const receipts = await services.push.readReceipts(tickets);
   await handleFailures(context, receipts);
-  await db
-    .deleteFrom('pushTickets')
-    .where('ticketId', '=', sql<string>`ANY(${receipts.map(({ ticketId }) => ticketId)})`)
-    .execute();
+  await deletePushTickets(context, sql`ticket_id = ANY(${receipts.map(({ ticketId }) => ticketId)})`);
 });
