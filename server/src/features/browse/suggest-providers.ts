@@ -1,3 +1,4 @@
+import { MAX_RELIABILITY } from '@dental-shifts/domain/bookings/reliability';
 import { browseApi } from '@dental-shifts/domain/browse/api';
 import { MAX_COMMUTE_MILES } from '@dental-shifts/domain/distance';
 import { MAX_PINGS_PER_REQUEST } from '@dental-shifts/domain/pings/api';
@@ -20,7 +21,6 @@ import {
 import { buildWholeMilesFrom, loadProviderSummaries } from '../../views/provider-summary';
 import { findNearestProviders } from './find-nearest-providers';
 
-const MAX_RELIABILITY = 100;
 /** Affects only speed. Where this radius cannot fill the list, ranking the whole commuting area is cheap. */
 const SHORTLIST_RADIUS_MILES = 25;
 
