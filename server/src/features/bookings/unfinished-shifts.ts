@@ -49,6 +49,8 @@ export function countCancellableShifts(
     .leftJoin('bookings', (join) =>
       join
         .onRef('bookings.shiftId', '=', 'shifts.id')
+        // Redundant, but it lets an office's scope use the index on its bookings.
+        .onRef('bookings.officeId', '=', 'shifts.officeId')
         .on('bookings.status', '=', 'confirmed')
         .on('bookings.startsAt', '>', now),
     )
