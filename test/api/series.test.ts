@@ -75,6 +75,26 @@ test('applying to several dates gives a result for each, and the office one bell
   ]);
 });
 
+test('withdrawing from several dates gives a result for each, and the office one bell item', async ({
+  office,
+  provider,
+}) => {
+  const shifts = toFirstVersions(await postSeries(office, DATES));
+  await provider.call(hiringApi.applyToShifts, { shifts: shifts.slice(1) });
+
+  const { results } = await provider.call(applicationsApi.withdrawApplications, { shifts });
+
+  expect(results.map(({ error }) => error)).toEqual([
+    expect.stringContaining('no application waiting'),
+    null,
+    null,
+    null,
+  ]);
+  expect(await listBellItems(office, 'applicationWithdrawn')).toMatchObject([
+    { body: expect.stringContaining('and 2 more dates') },
+  ]);
+});
+
 test('the office sees first who covers the most dates', async ({ server, office, provider }) => {
   const shiftIds = await postSeries(office, DATES);
   const laterApplicant = await server.createProvider();

@@ -3,7 +3,7 @@ import { defineEndpoint, noOutput } from '../endpoint';
 import { idSchema } from '../fields';
 import { createPageSchema, pageInput } from '../paging';
 import { providerSummarySchema } from '../providers/provider-summary';
-import { shiftIdInput } from '../shifts/batch';
+import { batchOutput, createBatchSchema, shiftIdInput } from '../shifts/batch';
 import { termsSchema } from '../shifts/terms';
 
 const receivedApplicationSchema = z.object({
@@ -38,6 +38,14 @@ export const applicationsApi = {
     access: 'provider',
     input: shiftIdInput,
     output: noOutput,
+  }),
+  withdrawApplications: defineEndpoint({
+    method: 'POST',
+    path: '/applications/withdraw',
+    summary: "Withdraw the provider's applications to several shifts, with a result for each",
+    access: 'provider',
+    input: z.object({ shifts: createBatchSchema(shiftIdInput) }),
+    output: batchOutput,
   }),
   declineApplicant: defineEndpoint({
     method: 'POST',

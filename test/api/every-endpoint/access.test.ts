@@ -20,7 +20,8 @@ function classifyResponse({ status, text }: RecordedResponse) {
   const isBatchItemNotFound = text.includes(`"error":"We couldn't find`);
   const isAttachmentNotFound = text.includes('"uploadIds":"A file is no longer available');
   if (REFUSAL_STATUSES.includes(status) || isBatchItemNotFound || isAttachmentNotFound) return 'refused';
-  if (status === 409) return 'conflict';
+  const isBatchItemConflict = text.includes('"error":"You have no application');
+  if (status === 409 || isBatchItemConflict) return 'conflict';
   return status < 400 && !text.includes('"error":"') ? 'allowed' : `${status} ${text}`;
 }
 

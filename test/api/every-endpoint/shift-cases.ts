@@ -67,6 +67,12 @@ export const SHIFT_CASES = [
   defineCase(applicationsApi.withdrawApplication, PROVIDER, ({ application }) => application, {
     conflictCallers: ['otherProvider'],
   }),
+  defineCase(
+    applicationsApi.withdrawApplications,
+    PROVIDER,
+    ({ application }) => ({ shifts: [{ shiftId: application.shiftId }] }),
+    { conflictCallers: ['otherProvider'] },
+  ),
   defineCase(applicationsApi.declineApplicant, OFFICE, ({ application }) => application),
   defineCase(applicationsApi.listApplicants, OFFICE, ({ application }) => application),
   defineCase(applicationsApi.listSeriesApplicants, ANY_OFFICE),

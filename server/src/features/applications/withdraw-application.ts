@@ -2,6 +2,7 @@ import { applicationsApi } from '@dental-shifts/domain/applications/api';
 import { ApiError } from '@dental-shifts/domain/errors';
 import { lockProvider } from '../../access/providers';
 import { loadShift, lockShift } from '../../access/shifts';
+import { transactEachShift } from '../../core/batch';
 import type { Transaction } from '../../core/context';
 import { evaluateCondition, type Row } from '../../core/database';
 import { publishEvent } from '../../core/events';
@@ -26,18 +27,23 @@ export async function notifyOfWithdrawal(
   });
 }
 
+async function withdrawFromShift(tx: Transaction, providerId: string, shiftId: string): Promise<void> {
+  const provider = await lockProvider(tx, providerId);
+  const shift = await lockShift(tx, shiftId);
+  await buildEndApplications(tx, 'providerWithdrew')
+    .where('shiftId', '=', shiftId)
+    .where('providerId', '=', providerId)
+    .executeTakeFirstOrThrow(() => new ApiError('conflict', 'You have no application waiting for this shift.'));
+  if (shift.status === 'open') await notifyOfWithdrawal(tx, shift, provider);
+}
+
 export const withdrawApplication = defineRoute(
   applicationsApi.withdrawApplication,
-  ({ actor, transact }, { shiftId }) =>
-    transact(async (tx) => {
-      const provider = await lockProvider(tx, actor.userId);
-      const shift = await lockShift(tx, shiftId);
-      await buildEndApplications(tx, 'providerWithdrew')
-        .where('shiftId', '=', shiftId)
-        .where('providerId', '=', provider.id)
-        .executeTakeFirstOrThrow(() => new ApiError('conflict', 'You have no application waiting for this shift.'));
-      if (shift.status === 'open') await notifyOfWithdrawal(tx, shift, provider);
-    }),
+  ({ actor, transact }, { shiftId }) => transact((tx) => withdrawFromShift(tx, actor.userId, shiftId)),
+);
+
+export const withdrawApplications = defineRoute(applicationsApi.withdrawApplications, (context, { shifts }) =>
+  transactEachShift(context, shifts, (tx, { shiftId }) => withdrawFromShift(tx, context.actor.userId, shiftId)),
 );
 
 /** For an account that is deleted or suspended. The caller has run `lockApplications` for the provider. */
