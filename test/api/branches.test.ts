@@ -5,7 +5,7 @@ import { expect } from 'vitest';
 import { AUSTIN_ADDRESS, type OfficeAccount } from '../../dev/fixtures/accounts';
 import { applyToShift, bookShift, postShift } from '../../dev/fixtures/shifts';
 import { listBellItems } from '../support/api-test';
-import { listCalendarEvents } from '../support/booking-test';
+import { listCalendarEvents } from '../support/booking-steps';
 import { connectCalendar } from '../support/google-consent';
 import { test } from '../support/shared-server-test';
 import { NEXT_MONDAY, TODAY } from '../support/test-server';

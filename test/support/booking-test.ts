@@ -72,5 +72,3 @@ export async function collectErrorMessages(calls: Promise<unknown>[]) {
 export function pickIds(items: { id: string }[]) {
   return items.map(({ id }) => id);
 }
-
-export { listCalendarEvents } from './booking-steps';
