@@ -7,6 +7,8 @@ export interface TransactOptions {
   keySuffix?: string;
   /** Skips the request log. For a result that holds a sign-in token, which must never be stored. */
   isReplayable?: false;
+  /** For signing out and deleting the account, which commit although the caller's session is gone. */
+  endsOwnSession?: true;
 }
 
 export interface RequestContext<A extends Access = Access> extends ServerContext, Reader {

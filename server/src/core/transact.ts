@@ -75,6 +75,21 @@ async function runOnce<Result>(
   return result;
 }
 
+/**
+ * Rolls back a command whose session ended while it ran, so that nothing is written for a deleted account. The lock
+ * makes a later deletion wait for this commit. It is taken last and never waited for, so it cannot deadlock.
+ */
+async function assertSessionActive(tx: Transaction, { request: { actor }, endpoint }: Command): Promise<void> {
+  if (!actor || endpoint.access === 'public') return;
+  await tx.db
+    .selectFrom('sessions')
+    .select('id')
+    .where('id', '=', actor.sessionId)
+    .forKeyShare()
+    .skipLocked()
+    .executeTakeFirstOrThrow(() => new ApiError('unauthenticated', 'Sign in to continue.'));
+}
+
 /** Done here for every command, so that no handler can omit it. */
 async function recordCommand(tx: Transaction, { request, endpoint }: Command): Promise<void> {
   const { actor } = request;
@@ -103,6 +118,7 @@ export function createRequestTransactor(
     runTransaction(server, { now, commandId: readCommandId(command.request) }, (tx) => {
       async function runAndRecord(): Promise<Result> {
         const result = await work(tx);
+        if (!options.endsOwnSession) await assertSessionActive(tx, command);
         await recordCommand(tx, command);
         return result;
       }

@@ -17,7 +17,11 @@ export async function serveWebApp(http: FastifyInstance, directory: string): Pro
     preCompressed: true,
     suppressWarning: true,
     cacheControl: false,
-    setHeaders: (reply, filePath) => void reply.header('cache-control', getCacheControl(filePath)),
+    setHeaders(reply, filePath) {
+      reply.header('cache-control', getCacheControl(filePath));
+      // iOS expects JSON for universal links, from a file that has no extension.
+      if (filePath.includes('apple-app-site-association')) reply.type('application/json');
+    },
   });
   http.setNotFoundHandler((request, reply) => {
     const isPageRequest = request.method === 'GET' && request.headers.accept?.includes('text/html');

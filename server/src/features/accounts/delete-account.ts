@@ -54,11 +54,14 @@ export const deleteAccount = defineRoute(accountsApi.deleteAccount, async (conte
   const { actor } = context;
   await confirmPassword(context, password);
 
-  await context.transact(async (tx) => {
-    await lockAccountChanges(tx);
-    if (actor.kind === 'provider') return deleteProvider(tx, actor);
-    if (actor.kind === 'officeOwner' && actor.officeId) await deleteOffice(tx, actor, actor.officeId);
-    await eraseSentMessages(tx, actor.userId);
-    return eraseUser(tx, await loadCurrentUser(tx.db, actor.userId));
-  });
+  await context.transact(
+    async (tx) => {
+      await lockAccountChanges(tx);
+      if (actor.kind === 'provider') return deleteProvider(tx, actor);
+      if (actor.kind === 'officeOwner' && actor.officeId) await deleteOffice(tx, actor, actor.officeId);
+      await eraseUser(tx, await loadCurrentUser(tx.db, actor.userId));
+      return eraseSentMessages(tx, actor.userId);
+    },
+    { endsOwnSession: true },
+  );
 });

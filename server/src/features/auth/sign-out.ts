@@ -3,8 +3,11 @@ import { publishEvent } from '../../core/events';
 import { defineRoute } from '../../core/route';
 
 export const signOut = defineRoute(authApi.signOut, ({ actor, transact }) =>
-  transact(async (tx) => {
-    await tx.db.deleteFrom('sessions').where('id', '=', actor.sessionId).execute();
-    await publishEvent(tx, { type: 'accessChanged', userId: actor.userId });
-  }),
+  transact(
+    async (tx) => {
+      await tx.db.deleteFrom('sessions').where('id', '=', actor.sessionId).execute();
+      await publishEvent(tx, { type: 'accessChanged', userId: actor.userId });
+    },
+    { endsOwnSession: true },
+  ),
 );
