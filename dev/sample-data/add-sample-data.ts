@@ -34,6 +34,10 @@ export async function addSampleData(settings: Settings): Promise<void> {
     for (const account of [market.lakeview, market.hygienist])
       await account.call(notificationsApi.markNotificationsRead, {});
     await addUpcomingShifts(market, today, getClockTimeInZone(seedInstant, AUSTIN_TIME_ZONE));
+    // As if they had a phone, so that the inbox page shows their pushes.
+    for (const [name, account] of Object.entries({ office: market.lakeview, hygienist: market.hygienist })) {
+      await account.call(notificationsApi.registerPushToken, { pushToken: `ExponentPushToken[sample-${name}]` });
+    }
     await drainJobs(server.context.pool);
   } finally {
     await server.stop();
