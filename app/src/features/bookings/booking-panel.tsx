@@ -1,11 +1,10 @@
-import { bookingsApi } from '@dental-shifts/domain/bookings/api';
 import type { ReactNode } from 'react';
-import { useApiQuery } from '../../core/queries';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
 import { useDisclosure } from '../../ui/use-disclosure';
 import { RatingCard } from '../ratings/rating-card';
 import { ReportProblemSheet } from './report-problem-sheet';
+import { useBooking } from './use-booking';
 
 interface BookingPanelProps {
   bookingId: string;
@@ -24,8 +23,7 @@ export function BookingPanel({
   noShowAction,
 }: BookingPanelProps): ReactNode {
   const problemSheet = useDisclosure();
-  // Polled, because the actions change with time alone.
-  const booking = useApiQuery(bookingsApi.getBooking, { bookingId }, { isPolled: true }).data;
+  const booking = useBooking(bookingId);
   if (!booking) return null;
   return (
     <>

@@ -9,6 +9,7 @@ import { Card, Row } from '../../ui/layout';
 import { QueryView } from '../../ui/query-view';
 import { Hint, Text } from '../../ui/text';
 import { useDisclosure } from '../../ui/use-disclosure';
+import { useBooking } from './use-booking';
 
 /** The request names the penalty on display. If that has risen, the server refuses and the sheet shows the new one. */
 function CancellationWarning({ bookingId, onClose }: { bookingId: string; onClose: () => void }): ReactNode {
@@ -47,18 +48,9 @@ function CancellationWarning({ bookingId, onClose }: { bookingId: string; onClos
   );
 }
 
-export function useCanCancel(bookingId: string | undefined): boolean {
-  const booking = useApiQuery(
-    bookingsApi.getBooking,
-    { bookingId: bookingId ?? '' },
-    { isEnabled: bookingId !== undefined },
-  ).data;
-  return booking?.actions.includes('cancel') ?? false;
-}
-
 export function CancelBookingButton({ bookingId }: { bookingId: string }): ReactNode {
   const sheet = useDisclosure();
-  if (!useCanCancel(bookingId)) return null;
+  if (!useBooking(bookingId)?.actions.includes('cancel')) return null;
   return (
     <>
       <Button

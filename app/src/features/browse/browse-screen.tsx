@@ -5,7 +5,6 @@ import { ROLE_LABELS, type Role } from '@dental-shifts/domain/roles';
 import { useState, type ReactNode } from 'react';
 import { useAppNavigation } from '../../core/navigation';
 import { useApiQuery, usePagedQuery } from '../../core/queries';
-import { Badge } from '../../ui/badge';
 import { Chip, toOptions } from '../../ui/chip';
 import { Row } from '../../ui/layout';
 import { MenuChip } from '../../ui/menu-chip';
@@ -64,9 +63,7 @@ function ProviderSearch({ branchId }: { branchId: string }): ReactNode {
         }}
         renderItem={(provider) => (
           <TouchableCard onPress={() => navigation.navigate('Provider', { providerId: provider.id, branchId })}>
-            <ProviderIdentity provider={provider}>
-              <Badge label={ROLE_LABELS[provider.role]} />
-            </ProviderIdentity>
+            <ProviderIdentity provider={provider} showsRole />
           </TouchableCard>
         )}
       />

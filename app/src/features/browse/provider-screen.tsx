@@ -1,11 +1,9 @@
 import { browseApi } from '@dental-shifts/domain/browse/api';
 import { formatCount } from '@dental-shifts/domain/plural';
 import type { ProviderSummary } from '@dental-shifts/domain/providers/provider-summary';
-import { ROLE_LABELS } from '@dental-shifts/domain/roles';
 import type { ReactNode } from 'react';
 import type { ScreenProps } from '../../core/navigation';
 import { useApiQuery } from '../../core/queries';
-import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/layout';
 import { QueryView } from '../../ui/query-view';
@@ -18,13 +16,11 @@ import { ProviderIdentity } from '../provider-cards/provider-identity';
 import { NotesCard } from '../shift-cards/notes-card';
 
 function renderProfile(provider: ProviderSummary): ReactNode {
-  const { role, experienceYears, skills, software } = provider;
+  const { experienceYears, skills, software } = provider;
   return (
     <>
       <Card>
-        <ProviderIdentity provider={provider}>
-          <Badge label={ROLE_LABELS[role]} />
-        </ProviderIdentity>
+        <ProviderIdentity provider={provider} showsRole />
       </Card>
       <NotesCard
         notesByLabel={{
@@ -48,7 +44,11 @@ export function ProviderScreen({ route }: ScreenProps<'Provider'>): ReactNode {
       title="Professional"
       width="form"
       headerActions={provider && <ModerationMenu counterpartId={providerId} name={provider.fullName} />}
-      footer={provider && <Button icon="send" label="Ping for a shift" onPress={pingSheet.open} />}
+      footer={
+        provider && (
+          <Button icon="send" label="Ping for a shift" command={{ isPending: false }} onPress={pingSheet.open} />
+        )
+      }
     >
       <QueryView query={query} skeletonCount={2}>
         {renderProfile}

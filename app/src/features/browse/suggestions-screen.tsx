@@ -17,15 +17,14 @@ import { ProviderIdentity } from '../provider-cards/provider-identity';
 
 const PRESELECTED_COUNT = 5;
 
-function SuggestionCard({
-  suggestion: { provider, workedHereCount, isPinged },
-  isChecked,
-  onToggle,
-}: {
+interface SuggestionCardProps {
   suggestion: Suggestion;
   isChecked: boolean;
   onToggle: () => void;
-}): ReactNode {
+}
+
+function SuggestionCard({ suggestion, isChecked, onToggle }: SuggestionCardProps): ReactNode {
+  const { provider, workedHereCount, isPinged } = suggestion;
   const identity = (
     <ProviderIdentity provider={provider}>
       {workedHereCount > 0 && (

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useApiQuery } from '../../core/queries';
 import { useCommand } from '../../core/use-command';
 import { Button } from '../../ui/button';
-import { ChipGroup } from '../../ui/chip';
+import { OptionGrid } from '../../ui/form/option-grid';
 import { FormError } from '../../ui/form/submit-button';
 import { TextField } from '../../ui/form/text-field';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
@@ -30,7 +30,8 @@ export function DistanceSheet({ onClose }: { onClose: () => void }): ReactNode {
   return (
     <Sheet title="Distance" onClose={onClose}>
       <SectionTitle>Maximum commute</SectionTitle>
-      <ChipGroup
+      <OptionGrid
+        columnCount={4}
         label="Maximum commute"
         options={DISTANCE_OPTIONS}
         selected={profile?.commuteMiles ?? null}

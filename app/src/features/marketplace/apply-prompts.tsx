@@ -6,6 +6,12 @@ import { useAppNavigation } from '../../core/navigation';
 import { Button, type ButtonProps } from '../../ui/button';
 import { Text } from '../../ui/text';
 
+export const PROMPT_TITLES = {
+  message: 'Apply to start a conversation',
+  ineligible: "You can't apply yet",
+  commitment: 'Book this shift?',
+};
+
 const REMEDY_LABELS = {
   wrongRole: 'See my licenses',
   licenseInReview: 'See my licenses',

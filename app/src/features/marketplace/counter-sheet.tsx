@@ -8,8 +8,10 @@ import { createTimeInput, rateInput, timeInput } from '@dental-shifts/domain/typ
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { useCommand } from '../../core/use-command';
+import { FieldRow } from '../../ui/form/field-row';
 import { SubmitButton } from '../../ui/form/submit-button';
-import { FieldRow, RateField, TimeField, anchorToStart } from '../../ui/form/typed-fields';
+import { TimeField, anchorToStart } from '../../ui/form/time-field';
+import { RateField } from '../../ui/form/typed-fields';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
 import { Card } from '../../ui/layout';
 import { Sheet } from '../../ui/sheet';
@@ -56,10 +58,10 @@ export function CounterSheet({ shift, onClose }: { shift: ProviderShiftDetail; o
   const { startTime } = form.values;
   return (
     <Sheet title="Counter" onClose={onClose} footer={<SubmitButton form={form} label="Send counter" />}>
-      <Text color="muted">
+      <Hint>
         Posted: {formatOffer(posted)} ({formatDayTotal(posted)})
-      </Text>
-      <FieldRow>
+      </Hint>
+      <FieldRow form={form} names={['rateCents', 'startTime', 'endTime']}>
         <RateField form={form} name="rateCents" label="Hourly rate" />
         <TimeField form={form} name="startTime" label="Start" />
         <TimeField form={form} name="endTime" label="End" anchor={anchorToStart('after', startTime)} />

@@ -1,7 +1,6 @@
 import { findRelativeDayName } from '@dental-shifts/domain/instant';
 import { addDays, formatDate, getWeekday } from '@dental-shifts/domain/local-date';
 import { marketplaceApi, type Listing } from '@dental-shifts/domain/marketplace/api';
-import { formatCount } from '@dental-shifts/domain/plural';
 import { providersApi } from '@dental-shifts/domain/providers/api';
 import { ROLE_LABELS, type Role } from '@dental-shifts/domain/roles';
 import { useState, type ReactNode } from 'react';
@@ -19,6 +18,7 @@ import { useSearchOrigin } from '../distance/use-search-origin';
 import { VerificationNotice } from '../licenses/verification-notice';
 import { BellButton } from '../notifications/bell-button';
 import { ProviderShiftCard } from '../shift-cards/provider-shift-card';
+import { LaterDatesBadge } from '../shift-cards/shift-badges';
 import { DateFilter, type DateRange } from './date-filter';
 
 function getMonday(date: string): string {
@@ -40,10 +40,8 @@ function renderListing(listing: Listing, previous: Listing | undefined): ReactNo
     <>
       {(!previous || getSectionTitle(previous) !== sectionTitle) && <SectionTitle>{sectionTitle}</SectionTitle>}
       <ProviderShiftCard shift={listing}>
-        {listing.isNegotiable && <Badge label="Negotiable" />}
-        {listing.laterDateCount > 0 && (
-          <Badge tone="accent" icon="repeat" label={formatCount(listing.laterDateCount, 'more date')} />
-        )}
+        {listing.isNegotiable && !listing.hasClash && <Badge label="Negotiable" />}
+        <LaterDatesBadge count={listing.laterDateCount} />
       </ProviderShiftCard>
     </>
   );
@@ -88,6 +86,7 @@ export function MarketplaceScreen(): ReactNode {
         empty={{
           icon: 'search',
           title: 'No shifts match — widen your distance.',
+          message: dateRange ? 'Other dates may have more.' : undefined,
           action: { label: 'Change distance', onPress: distanceSheet.open },
         }}
       />

@@ -20,7 +20,7 @@ const DIRECTIONS_URL = Platform.select({
 
 export function OfficeCard({ shift }: { shift: ProviderShiftDetail }): ReactNode {
   const { rating, completedShiftCount, lateCancellationCount } = shift.officeRecord;
-  const address = formatAddress(shift.address);
+  const { street, city, state, zip } = shift.address;
   return (
     <Card>
       <Row gap={12} align="flex-start">
@@ -42,7 +42,7 @@ export function OfficeCard({ shift }: { shift: ProviderShiftDetail }): ReactNode
       <Divider />
       <Row>
         <Stack gap={0} isFlexible>
-          <Text selectable>{address}</Text>
+          <Text selectable>{`${street}\n${city}, ${state} ${zip}`}</Text>
           <Hint>
             {formatMiles(shift.distanceMiles)} from {useSearchOrigin().label}
           </Hint>
@@ -51,7 +51,7 @@ export function OfficeCard({ shift }: { shift: ProviderShiftDetail }): ReactNode
           variant="link"
           icon="navigate"
           label="Directions"
-          onPress={() => void Linking.openURL(DIRECTIONS_URL + encodeURIComponent(address))}
+          onPress={() => void Linking.openURL(DIRECTIONS_URL + encodeURIComponent(formatAddress(shift.address)))}
         />
       </Row>
     </Card>

@@ -1,11 +1,12 @@
 import { hiringApi } from '@dental-shifts/domain/hiring/api';
 import { listApplicationActions } from '@dental-shifts/domain/marketplace/actions';
 import { marketplaceApi, type ProviderShift } from '@dental-shifts/domain/marketplace/api';
+import { formatMoney } from '@dental-shifts/domain/money';
 import { formatCount } from '@dental-shifts/domain/plural';
 import { formatWorkplace } from '@dental-shifts/domain/shifts/shift-summary';
-import { formatDayTotal, formatOffer } from '@dental-shifts/domain/shifts/terms';
+import { calculateTotalCents, formatOffer } from '@dental-shifts/domain/shifts/terms';
 import { useState, type ReactNode } from 'react';
-import type { ScreenProps } from '../../core/navigation';
+import { useAppNavigation, type ScreenProps } from '../../core/navigation';
 import { useApiQuery } from '../../core/queries';
 import { useCommand } from '../../core/use-command';
 import { Button } from '../../ui/button';
@@ -13,78 +14,105 @@ import { EmptyState } from '../../ui/empty-state';
 import { Notice } from '../../ui/notice';
 import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
-import { useBatchReport } from '../shift-cards/use-batch-report';
+import { Sheet } from '../../ui/sheet';
+import { SectionTitle } from '../../ui/text';
+import { useDisclosure } from '../../ui/use-disclosure';
 import { DateChecklist, type ChecklistDate } from '../shift-cards/date-checklist';
-import { COMMITMENT_MESSAGE } from './apply-prompts';
+import { useBatchReport } from '../shift-cards/use-batch-report';
+import { AppliedDates } from './applied-dates';
+import { COMMITMENT_MESSAGE, IneligibleContent, PROMPT_TITLES } from './apply-prompts';
 
-function findObstacle(shift: ProviderShift): string | null {
+function isAwaitingAnswer(shift: ProviderShift): boolean {
+  return listApplicationActions(shift).includes('withdraw');
+}
+
+function findUnavailableReason(shift: ProviderShift): string | null {
   if (shift.hasClash) return 'Clashes with a booking';
-  if (listApplicationActions(shift).includes('apply')) return null;
-  return shift.application?.endReason === 'officeDeclined' ? 'Declined' : 'Applied';
+  return listApplicationActions(shift).includes('apply') ? null : 'The office declined';
 }
 
 function toChecklistDate(shift: ProviderShift): ChecklistDate & { shiftVersion: number } {
   const { id: shiftId, version: shiftVersion, localDate, terms } = shift;
-  const obstacle = findObstacle(shift);
-  return {
-    shiftId,
-    shiftVersion,
-    localDate,
-    isSelectable: obstacle === null,
-    detail: obstacle ?? `${formatOffer(terms)} · ${formatDayTotal(terms)}`,
-  };
+  const reason = findUnavailableReason(shift);
+  const detail = reason ?? `${formatOffer(terms)} · ${formatMoney(calculateTotalCents(terms))}`;
+  return { shiftId, shiftVersion, localDate, detail, isSelectable: reason === null };
 }
 
 export function SeriesDatesScreen({ route }: ScreenProps<'Series'>): ReactNode {
+  const navigation = useAppNavigation();
   const query = useApiQuery(marketplaceApi.listSeriesDates, { seriesId: route.params.seriesId });
-  const [firstShift] = query.data ?? [];
-  const isInstant =
-    useApiQuery(marketplaceApi.getShift, { shiftId: firstShift?.id ?? '' }, { isEnabled: firstShift !== undefined })
-      .data?.canBookInstantly ?? false;
-  const [chosenIds, setChosenIds] = useState<string[] | null>(null);
-  const [reportCard, reportBatch] = useBatchReport();
-  const application = useCommand(hiringApi.applyToShifts);
+  const shifts = query.data ?? [];
+  const appliedShifts = shifts.filter(isAwaitingAnswer);
+  const dates = shifts.filter((shift) => !isAwaitingAnswer(shift)).map(toChecklistDate);
 
-  const dates = query.data?.map(toChecklistDate) ?? [];
-  const selected = dates.filter(({ shiftId, isSelectable }) => isSelectable && (chosenIds?.includes(shiftId) ?? true));
+  // Until the provider chooses, every date is selected, unless they have already applied to some.
+  const [chosenIds, setChosenIds] = useState<string[] | null>(null);
+  const selected = dates.filter(
+    ({ shiftId, isSelectable }) => isSelectable && (chosenIds?.includes(shiftId) ?? appliedShifts.length === 0),
+  );
+
+  const firstShift = useApiQuery(
+    marketplaceApi.getShift,
+    { shiftId: shifts[0]?.id ?? '' },
+    { isEnabled: shifts.length > 0 },
+  ).data;
+  const isInstant = firstShift?.canBookInstantly ?? false;
+  const ineligibleSheet = useDisclosure();
+  const [reportCard, reportBatch] = useBatchReport();
+  const application = useCommand(hiringApi.applyToShifts, { onSuccess: () => setChosenIds([]) });
 
   function applyToSelected(): void {
-    const shifts = selected.map(({ shiftId, shiftVersion }) => ({
+    const inputs = selected.map(({ shiftId, shiftVersion }) => ({
       shiftId,
       shiftVersion,
       acceptsInstantBooking: isInstant,
     }));
-    reportBatch(isInstant ? 'Booked' : 'Applied to', selected, application.submit({ shifts }));
+    reportBatch(isInstant ? 'Booked' : 'Applied to', selected, application.submit({ shifts: inputs }));
   }
 
   const footer = (selected.length > 0 || reportCard) && (
     <>
       {reportCard}
       {isInstant && <Notice icon="zap">{COMMITMENT_MESSAGE}</Notice>}
-      {selected.length > 0 && (
+      {selected.length > 0 && firstShift && (
         <Button
           label={`${isInstant ? 'Book' : 'Apply to'} ${formatCount(selected.length, 'date')}`}
           command={application}
-          onPress={applyToSelected}
+          onPress={firstShift.ineligibility ? ineligibleSheet.open : applyToSelected}
         />
       )}
     </>
   );
+
+  function renderDates(): ReactNode {
+    if (shifts.length === 0) {
+      const action = { label: 'See My Schedule', onPress: () => navigation.popTo('Tabs', { screen: 'Schedule' }) };
+      return <EmptyState icon="calendar" title="No dates of this series are open" action={action} />;
+    }
+    return (
+      <>
+        {appliedShifts.length > 0 && <AppliedDates shifts={appliedShifts} />}
+        {appliedShifts.length > 0 && dates.length > 0 && <SectionTitle>Other open dates</SectionTitle>}
+        {dates.length > 0 && (
+          <DateChecklist
+            dates={dates}
+            selectedIds={selected.map(({ shiftId }) => shiftId)}
+            onChange={setChosenIds}
+            onOpen={(shiftId) => navigation.push('Shift', { shiftId })}
+          />
+        )}
+      </>
+    );
+  }
+
   return (
-    <Screen title="Choose your dates" subtitle={firstShift && formatWorkplace(firstShift)} footer={footer}>
-      <QueryView query={query}>
-        {() =>
-          dates.length > 0 ? (
-            <DateChecklist dates={dates} selectedIds={selected.map(({ shiftId }) => shiftId)} onChange={setChosenIds} />
-          ) : (
-            <EmptyState
-              icon="calendar"
-              title="No dates of this series are open"
-              message="Dates that you are booked for are in My Schedule."
-            />
-          )
-        }
-      </QueryView>
+    <Screen title="Choose your dates" subtitle={shifts[0] && formatWorkplace(shifts[0])} footer={footer}>
+      <QueryView query={query}>{renderDates}</QueryView>
+      {ineligibleSheet.isOpen && firstShift && (
+        <Sheet title={PROMPT_TITLES.ineligible} onClose={ineligibleSheet.close}>
+          <IneligibleContent shift={firstShift} onClose={ineligibleSheet.close} />
+        </Sheet>
+      )}
     </Screen>
   );
 }

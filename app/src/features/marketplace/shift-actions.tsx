@@ -12,14 +12,8 @@ import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { CancelBookingButton } from '../bookings/cancel-booking-button';
 import { AddToCalendarButton } from '../calendar/add-to-calendar-button';
-import { CommitmentContent, IneligibleContent } from './apply-prompts';
+import { CommitmentContent, IneligibleContent, PROMPT_TITLES } from './apply-prompts';
 import { CounterSheet } from './counter-sheet';
-
-const PROMPT_TITLES = {
-  message: 'Apply to start a conversation',
-  ineligible: "You can't apply yet",
-  commitment: 'Book this shift?',
-};
 
 export function ShiftActions({ shift }: { shift: ProviderShiftDetail }): ReactNode {
   const { id: shiftId, version: shiftVersion, bookingId, conversationId, ineligibility, canBookInstantly } = shift;

@@ -1,10 +1,9 @@
 import { marketplaceApi, type ProviderShiftDetail } from '@dental-shifts/domain/marketplace/api';
 import { ROLE_LABELS } from '@dental-shifts/domain/roles';
 import type { ReactNode } from 'react';
-import { useAppNavigation, type ScreenProps } from '../../core/navigation';
+import type { ScreenProps } from '../../core/navigation';
 import { useApiQuery } from '../../core/queries';
 import { Badge } from '../../ui/badge';
-import { ListCard, ListRow } from '../../ui/list-row';
 import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { BookingPanel } from '../bookings/booking-panel';
@@ -12,6 +11,7 @@ import { SyncFailedNotice } from '../calendar/sync-failed-notice';
 import { useSearchOrigin } from '../distance/use-search-origin';
 import { ModerationMenu } from '../moderation/moderation-menu';
 import { NotesCard } from '../shift-cards/notes-card';
+import { SeriesLink } from '../shift-cards/series-link';
 import { ProviderShiftBadges } from '../shift-cards/shift-badges';
 import { ShiftHeading } from '../shift-cards/shift-heading';
 import { TermsCard } from '../shift-cards/terms-card';
@@ -20,7 +20,6 @@ import { ShiftActions } from './shift-actions';
 import { StandingNotice } from './standing-notice';
 
 function ShiftDetails({ shift }: { shift: ProviderShiftDetail }): ReactNode {
-  const navigation = useAppNavigation();
   const { seriesId, bookingId, branch } = shift;
   return (
     <>
@@ -30,17 +29,7 @@ function ShiftDetails({ shift }: { shift: ProviderShiftDetail }): ReactNode {
       </ShiftHeading>
       {bookingId ? <SyncFailedNotice bookingId={bookingId} /> : <StandingNotice shift={shift} />}
       {bookingId ? <BookingPanel bookingId={bookingId} counterpartName={shift.officeName} /> : null}
-      {seriesId ? (
-        <ListCard>
-          <ListRow
-            icon="repeat"
-            color="accent"
-            label="See all dates"
-            detail="This shift is part of a series"
-            onPress={() => navigation.navigate('Series', { seriesId })}
-          />
-        </ListCard>
-      ) : null}
+      {!bookingId && <SeriesLink seriesId={seriesId} detail="Apply to several dates at once" />}
       <TermsCard shift={shift} recareMinutes={shift.recareMinutes} />
       <OfficeCard shift={shift} />
       <NotesCard

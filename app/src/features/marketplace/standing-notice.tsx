@@ -4,6 +4,7 @@ import { pingsApi } from '@dental-shifts/domain/pings/api';
 import { CLOSED_SHIFT_MESSAGES } from '@dental-shifts/domain/shifts/shift-summary';
 import { formatDayTotal, formatOffer } from '@dental-shifts/domain/shifts/terms';
 import type { ReactNode } from 'react';
+import { useAppNavigation } from '../../core/navigation';
 import { useCommand } from '../../core/use-command';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
@@ -37,10 +38,20 @@ function PingNotice({ shift }: { shift: ProviderShiftDetail }): ReactNode {
   );
 }
 
+function ClosedShiftNotice({ message }: { message: string }): ReactNode {
+  const navigation = useAppNavigation();
+  const openMarketplace = (): void => navigation.popTo('Tabs', { screen: 'Marketplace' });
+  return (
+    <Notice tone="warning" action={<Button variant="link" isCompact label="Find shifts" onPress={openMarketplace} />}>
+      {message}
+    </Notice>
+  );
+}
+
 /** Says where a provider stands with a shift that they are not booked for, or what happened to it. */
 export function StandingNotice({ shift }: { shift: ProviderShiftDetail }): ReactNode {
   const { status, application } = shift;
-  if (status !== 'open') return <Notice tone="warning">{CLOSED_SHIFT_MESSAGES[status]}</Notice>;
+  if (status !== 'open') return <ClosedShiftNotice message={CLOSED_SHIFT_MESSAGES[status]} />;
   if (shift.hasUnansweredPing) return <PingNotice shift={shift} />;
   if (application?.endReason) return <Notice>{END_REASON_MESSAGES[application.endReason]}</Notice>;
   if (!application || !isActiveApplication(application)) return null;

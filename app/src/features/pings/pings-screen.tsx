@@ -23,6 +23,7 @@ function getResponseBadge({ status, isDeclined }: Ping): BadgeProps {
 function PingCard({ ping }: { ping: Ping }): ReactNode {
   const { shift, providerName, conversationId, sentAt } = ping;
   const navigation = useAppNavigation();
+  const needsReview = ping.status === 'applied' && shift.status === 'open';
   return (
     <Card role="group" aria-label={providerName}>
       <Row gap={12} align="flex-start">
@@ -40,9 +41,9 @@ function PingCard({ ping }: { ping: Ping }): ReactNode {
       </Row>
       <Row>
         <Button
-          variant="secondary"
+          variant={needsReview ? 'primary' : 'secondary'}
           isCompact
-          label="View shift"
+          label={needsReview ? 'Review application' : 'View shift'}
           onPress={() => navigation.navigate('Shift', { shiftId: shift.id })}
         />
         {conversationId ? (

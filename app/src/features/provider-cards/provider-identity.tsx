@@ -1,6 +1,7 @@
 import { formatCount } from '@dental-shifts/domain/plural';
 import type { ProviderSummary } from '@dental-shifts/domain/providers/provider-summary';
 import { formatRating } from '@dental-shifts/domain/ratings/rating-summary';
+import { ROLE_LABELS } from '@dental-shifts/domain/roles';
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../core/navigation';
 import { Avatar } from '../../ui/avatar';
@@ -10,21 +11,25 @@ import { IconText } from '../../ui/notice';
 import { Hint, Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
 
-/** A provider's name and record, as an office sees them. `children` are more badges. */
-export function ProviderIdentity({
-  provider,
-  children,
-}: {
+interface ProviderIdentityProps {
   provider: ProviderSummary;
+  showsRole?: boolean;
+  /** More badges. */
   children?: ReactNode;
-}): ReactNode {
+}
+
+/** A provider's name and record, as an office sees them. */
+export function ProviderIdentity({ provider, showsRole, children }: ProviderIdentityProps): ReactNode {
   const { fullName, rating, reliability, completedShiftCount, verifiedStates, distanceMiles } = provider;
   return (
     <Stack>
       <Row gap={12}>
         <Avatar name={fullName} />
         <Stack gap={0} isFlexible>
-          <Text variant="subheading">{fullName}</Text>
+          <Text variant="subheading">
+            {fullName}
+            {showsRole && <Hint> · {ROLE_LABELS[provider.role]}</Hint>}
+          </Text>
           <IconText icon="star">
             {formatRating(rating)} · reliability {reliability}
             {completedShiftCount > 0 && ` · ${formatCount(completedShiftCount, 'shift')}`}
@@ -36,10 +41,10 @@ export function ProviderIdentity({
           <Badge tone="accent" icon="verified" label={`Verified in ${verifiedStates.join(', ')}`} />
         )}
         {provider.isFavorite && <Badge tone="accent" icon="heart" label="Favorite" />}
-        {children}
         {distanceMiles !== null && (
           <Badge icon="pin" label={distanceMiles === 0 ? 'Under 1 mi away' : `${distanceMiles} mi away`} />
         )}
+        {children}
       </Row>
     </Stack>
   );

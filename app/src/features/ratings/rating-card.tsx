@@ -12,15 +12,14 @@ import { Touchable } from '../../ui/touchable';
 
 const STAR_COUNTS = Array.from({ length: MAX_STARS }, (_, index) => index + 1);
 
-export function RatingCard({
-  booking,
-  counterpartName,
-  afterTopRating,
-}: {
+interface RatingCardProps {
   booking: Booking;
   counterpartName: string;
+  /** Shown once this side has given five stars. */
   afterTopRating: ReactNode;
-}): ReactNode {
+}
+
+export function RatingCard({ booking, counterpartName, afterTopRating }: RatingCardProps): ReactNode {
   const [stars, setStars] = useState(0);
   const rating = useCommand(ratingsApi.rateCounterpart, { successMessage: 'Thanks for rating' });
   if (booking.ownStars !== null) {

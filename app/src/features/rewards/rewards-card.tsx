@@ -1,28 +1,16 @@
 import { formatMoney } from '@dental-shifts/domain/money';
-import {
-  GIFT_CARD_BRANDS,
-  REWARD_AMOUNT_CENTS,
-  SHIFTS_PER_REWARD,
-  rewardsApi,
-  type Reward,
-} from '@dental-shifts/domain/rewards/api';
+import { REWARD_AMOUNT_CENTS, SHIFTS_PER_REWARD, rewardsApi, type Reward } from '@dental-shifts/domain/rewards/api';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useApiQuery } from '../../core/queries';
-import { useCurrentUser } from '../../core/session';
-import { useCommand } from '../../core/use-command';
 import { Button } from '../../ui/button';
-import { toOptions } from '../../ui/chip';
-import { ChipsField } from '../../ui/form/choice-fields';
-import { SubmitButton } from '../../ui/form/submit-button';
-import { useSchemaForm } from '../../ui/form/use-schema-form';
 import { Icon } from '../../ui/icon';
 import { Card, Row, Stack } from '../../ui/layout';
 import { QueryView } from '../../ui/query-view';
-import { Sheet } from '../../ui/sheet';
 import { Hint, Text } from '../../ui/text';
 import { RADIUS, useColors } from '../../ui/theme';
 import { useDisclosure } from '../../ui/use-disclosure';
+import { RedeemSheet } from './redeem-sheet';
 
 function describeRewards(rewards: Reward[]): string {
   const earnedCount = rewards.filter(({ status }) => status === 'earned').length;
@@ -49,28 +37,6 @@ function ProgressBar({ count }: { count: number }): ReactNode {
         />
       ))}
     </Row>
-  );
-}
-
-function RedeemSheet({ reward, onClose }: { reward: Reward; onClose: () => void }): ReactNode {
-  const redemption = useCommand(rewardsApi.redeemReward, {
-    successMessage: "We'll email your gift card",
-    onSuccess: onClose,
-  });
-  const form = useSchemaForm({
-    defaultValues: { rewardId: reward.id, brand: '' },
-    schema: rewardsApi.redeemReward.input,
-    onSubmit: redemption.submit,
-  });
-  return (
-    <Sheet
-      title={`Redeem ${formatMoney(reward.amountCents)}`}
-      onClose={onClose}
-      footer={<SubmitButton form={form} label="Request gift card" />}
-    >
-      <Text color="muted">We send it to {useCurrentUser().email}.</Text>
-      <ChipsField form={form} name="brand" label="Brand" options={toOptions(GIFT_CARD_BRANDS)} />
-    </Sheet>
   );
 }
 

@@ -1,6 +1,7 @@
 import { formatAddress } from '@dental-shifts/domain/address';
 import { formatTime } from '@dental-shifts/domain/clock-time';
 import { formatMiles } from '@dental-shifts/domain/distance';
+import { formatDate } from '@dental-shifts/domain/local-date';
 import type { ProviderShift } from '@dental-shifts/domain/marketplace/api';
 import { formatMoney } from '@dental-shifts/domain/money';
 import { ROLE_LABELS } from '@dental-shifts/domain/roles';
@@ -21,16 +22,27 @@ import { HourlyRate } from './terms-card';
 interface ProviderShiftCardProps {
   shift: ProviderShift;
   onOpen?: () => void;
+  /** The card represents several dates, so it opens their series. */
+  opensSeries?: boolean;
+  /** For a list without date headings, because the tile names no month. */
+  showsDate?: boolean;
   /** More badges. */
   children?: ReactNode;
 }
 
-export function ProviderShiftCard({ shift, onOpen, children }: ProviderShiftCardProps): ReactNode {
+export function ProviderShiftCard({
+  shift,
+  onOpen,
+  opensSeries,
+  showsDate,
+  children,
+}: ProviderShiftCardProps): ReactNode {
   const navigation = useAppNavigation();
 
   function openShift(): void {
     onOpen?.();
-    navigation.navigate('Shift', { shiftId: shift.id });
+    if (opensSeries && shift.seriesId) navigation.navigate('Series', { seriesId: shift.seriesId });
+    else navigation.navigate('Shift', { shiftId: shift.id });
   }
 
   return (
@@ -49,6 +61,7 @@ export function ProviderShiftCard({ shift, onOpen, children }: ProviderShiftCard
             <Hint style={{ flexShrink: 0 }}>{formatMoney(calculateTotalCents(shift.terms))}</Hint>
           </Row>
           <Hint>
+            {showsDate && `${formatDate(shift.localDate, 'short')} · `}
             Arrive {formatTime(shift.terms.arrivalTime)} · {formatMiles(shift.distanceMiles)}
           </Hint>
         </Stack>

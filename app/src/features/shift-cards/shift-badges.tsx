@@ -1,5 +1,7 @@
 import { isActiveApplication } from '@dental-shifts/domain/applications/application-status';
 import type { ProviderShift } from '@dental-shifts/domain/marketplace/api';
+import { formatRate } from '@dental-shifts/domain/money';
+import { formatCount } from '@dental-shifts/domain/plural';
 import type { ShiftStatus, ShiftSummary } from '@dental-shifts/domain/shifts/shift-summary';
 import type { ReactNode } from 'react';
 import { Badge, type BadgeProps } from '../../ui/badge';
@@ -25,21 +27,32 @@ export function ShiftStatusBadge({
   return <Badge {...STATUS_BADGES[status]} />;
 }
 
+/** `isLowerBound` is for a list whose later pages may hold more dates. */
+export function LaterDatesBadge({ count, isLowerBound }: { count: number; isLowerBound?: boolean }): ReactNode {
+  if (count === 0) return null;
+  return (
+    <Badge
+      tone="accent"
+      icon="repeat"
+      label={isLowerBound ? `${count}+ more dates` : formatCount(count, 'more date')}
+    />
+  );
+}
+
+function ApplicationBadge({ application }: Pick<ProviderShift, 'application'>): ReactNode {
+  if (!application || !isActiveApplication(application)) return null;
+  if (application.hasLapsed) return <Badge tone="warning" label="Apply again" />;
+  const label = application.status === 'countered' ? `Countered ${formatRate(application.terms.rateCents)}` : 'Applied';
+  return <Badge tone="accent" icon="check" label={label} />;
+}
+
 /** Where a provider stands with a shift. */
 export function ProviderShiftBadges({ shift }: { shift: ProviderShift }): ReactNode {
-  const { application, status, hasClash } = shift;
-  const appliedLabel = application?.status === 'countered' ? 'Countered' : 'Applied';
   return (
     <>
       <ShiftStatusBadge shift={shift} isParty={shift.bookingId !== null} />
-      {status === 'open' &&
-        isActiveApplication(application) &&
-        (application?.hasLapsed ? (
-          <Badge tone="warning" label="Application lapsed" />
-        ) : (
-          <Badge tone="accent" icon="check" label={appliedLabel} />
-        ))}
-      {hasClash && <Badge tone="danger" icon="alert" label="Clashes with a booking" />}
+      {shift.status === 'open' && <ApplicationBadge application={shift.application} />}
+      {shift.hasClash && <Badge tone="danger" icon="alert" label="Clashes with a booking" />}
     </>
   );
 }

@@ -1,8 +1,10 @@
 import { getWeekday } from '@dental-shifts/domain/local-date';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { ChipGroup } from '../../ui/chip';
 import { WEEKDAY_OPTIONS } from '../../ui/form/choice-fields';
+import { OptionGrid } from '../../ui/form/option-grid';
+
+const WEEKDAY_WIDTH = 54;
 
 interface WeekdayShortcutsProps {
   dates: { shiftId: string; localDate: string }[];
@@ -26,8 +28,8 @@ export function WeekdayShortcuts({ dates, selectedIds, onChange }: WeekdayShortc
   }
 
   return (
-    <View style={{ flexShrink: 1 }}>
-      <ChipGroup label="Weekdays" options={options} selected={selectedWeekdays} onPress={toggleWeekday} />
+    <View style={{ width: options.length * WEEKDAY_WIDTH, maxWidth: '100%' }}>
+      <OptionGrid label="Weekdays" options={options} selected={selectedWeekdays} onPress={toggleWeekday} />
     </View>
   );
 }

@@ -1,18 +1,19 @@
-import type { OutputOf } from '@dental-shifts/domain/endpoint';
 import { shiftsApi, type DashboardList, type OfficeShift } from '@dental-shifts/domain/shifts/api';
 import { useState, type ReactNode } from 'react';
 import { useAppNavigation } from '../../core/navigation';
 import { usePagedQuery } from '../../core/queries';
 import { Button } from '../../ui/button';
-import { Chip } from '../../ui/chip';
 import type { EmptyStateProps } from '../../ui/empty-state';
 import { Row, Stack } from '../../ui/layout';
 import { PagedList } from '../../ui/paged-list';
 import { useIsSplit } from '../../ui/theme';
 import { useBatchReport } from '../shift-cards/use-batch-report';
+import { useCollapsedSeries } from '../shift-cards/use-collapsed-series';
 import { BulkDeleteBar } from './bulk-delete-bar';
+import { DashboardTabs, type DashboardTabsProps } from './dashboard-tabs';
 import { OfficeShiftCard } from './office-shift-card';
 import { OfficeShiftPane } from './office-shift-screen';
+import { SeriesPane } from './series-screen';
 
 const EMPTY_STATES: Record<DashboardList, EmptyStateProps> = {
   open: {
@@ -28,46 +29,34 @@ const EMPTY_STATES: Record<DashboardList, EmptyStateProps> = {
   past: { icon: 'clock', title: 'No past shifts yet', message: 'Completed and cancelled shifts are kept here.' },
 };
 
-interface ListTabsProps {
-  list: DashboardList;
-  counts: OutputOf<typeof shiftsApi.countOfficeShifts> | undefined;
-  onSelect: (list: DashboardList) => void;
+/** What a card opens: its series when it has `seriesId`, else its shift. */
+interface CardTarget {
+  shiftId: string;
+  seriesId: string | null;
 }
 
-function ListTabs({ list, counts, onSelect }: ListTabsProps): ReactNode {
-  const tabs = [
-    ['open', `Open ${counts?.openCount ?? ''}`],
-    ['booked', `Booked ${counts?.bookedCount ?? ''}`],
-    ['past', 'Past'],
-  ] as const;
-  return (
-    <Row role="tablist" gap={4}>
-      {tabs.map(([value, label]) => (
-        <Chip
-          key={value}
-          role="tab"
-          aria-selected={value === list}
-          isActive={value === list}
-          label={label}
-          onPress={() => onSelect(value)}
-        />
-      ))}
-    </Row>
+/** The side pane's content. Once shown it stays, so that a live update cannot swap it under the pointer. */
+function usePaneTarget(
+  listKey: string,
+  defaultTarget: CardTarget | undefined,
+  initialShiftId: string | undefined,
+): [CardTarget | undefined, (target: CardTarget) => void] {
+  const [shown, setShown] = useState<{ listKey: string; target: CardTarget } | null>(
+    initialShiftId ? { listKey, target: { shiftId: initialShiftId, seriesId: null } } : null,
+  );
+  if (shown?.listKey !== listKey && defaultTarget) setShown({ listKey, target: defaultTarget });
+  return [shown?.listKey === listKey ? shown.target : undefined, (target) => setShown({ listKey, target })];
+}
+
+function renderPane({ shiftId, seriesId }: CardTarget): ReactNode {
+  return seriesId ? (
+    <SeriesPane key={seriesId} seriesId={seriesId} />
+  ) : (
+    <OfficeShiftPane key={shiftId} shiftId={shiftId} />
   );
 }
 
-/** The shift in the side pane. Once shown it stays, so that a live update cannot swap it under the pointer. */
-function usePaneShiftId(
-  listKey: string,
-  firstShiftId: string | undefined,
-  initialShiftId: string | undefined,
-): [string | undefined, (shiftId: string) => void] {
-  const [shown, setShown] = useState(initialShiftId ? { listKey, shiftId: initialShiftId } : undefined);
-  if (shown?.listKey !== listKey && firstShiftId) setShown({ listKey, shiftId: firstShiftId });
-  return [shown?.listKey === listKey ? shown.shiftId : undefined, (shiftId) => setShown({ listKey, shiftId })];
-}
-
-interface DashboardListsProps extends Pick<ListTabsProps, 'counts'> {
+interface DashboardListsProps extends Pick<DashboardTabsProps, 'counts'> {
   branchId: string | undefined;
   /** The shift to show in the side pane first, such as one that was just posted. */
   initialShiftId: string | undefined;
@@ -81,29 +70,50 @@ export function DashboardLists({ branchId, counts, initialShiftId }: DashboardLi
   const [checkedShifts, setCheckedShifts] = useState<OfficeShift[] | null>(null);
   const [reportCard, reportBatch] = useBatchReport();
   const query = usePagedQuery(shiftsApi.listOfficeShifts, { branchId, list });
-  const [paneShiftId, showInPane] = usePaneShiftId(`${branchId ?? ''}:${list}`, query.data?.[0]?.id, initialShiftId);
+  const { collapsedQuery, listLaterShifts } = useCollapsedSeries(query, list === 'open' && !checkedShifts);
+  const firstShift = query.data?.[0];
+  const [paneTarget, showInPane] = usePaneTarget(
+    `${branchId ?? ''}:${list}`,
+    firstShift && getTarget(firstShift),
+    initialShiftId,
+  );
+
+  function getTarget(shift: OfficeShift): CardTarget {
+    return { shiftId: shift.id, seriesId: listLaterShifts(shift).length > 0 ? shift.seriesId : null };
+  }
+
+  function openTarget(target: CardTarget): void {
+    if (isSplit) showInPane(target);
+    else if (target.seriesId) navigation.navigate('Series', { seriesId: target.seriesId });
+    else navigation.navigate('Shift', { shiftId: target.shiftId });
+  }
 
   function selectList(nextList: DashboardList): void {
     setList(nextList);
     setCheckedShifts(null);
   }
 
-  function renderShift(shift: OfficeShift): ReactNode {
-    const card = { shift, showsBranch: !branchId };
-    if (!checkedShifts) {
-      return (
-        <OfficeShiftCard
-          {...card}
-          isHighlighted={isSplit && shift.id === paneShiftId}
-          onPress={() => (isSplit ? showInPane(shift.id) : navigation.navigate('Shift', { shiftId: shift.id }))}
-        />
-      );
-    }
-    const others = checkedShifts.filter(({ id }) => id !== shift.id);
-    const isChecked = others.length < checkedShifts.length;
+  function renderCard(shift: OfficeShift): ReactNode {
+    const isInPane = paneTarget?.seriesId ? paneTarget.seriesId === shift.seriesId : paneTarget?.shiftId === shift.id;
     return (
       <OfficeShiftCard
-        {...card}
+        shift={shift}
+        laterShifts={listLaterShifts(shift)}
+        hasUnloadedPages={query.hasNextPage}
+        showsBranch={!branchId}
+        isHighlighted={isSplit && isInPane}
+        onPress={() => openTarget(getTarget(shift))}
+      />
+    );
+  }
+
+  function renderCheckbox(shift: OfficeShift): ReactNode {
+    const others = checkedShifts?.filter(({ id }) => id !== shift.id) ?? [];
+    const isChecked = others.length !== checkedShifts?.length;
+    return (
+      <OfficeShiftCard
+        shift={shift}
+        showsBranch={!branchId}
         isChecked={isChecked}
         onPress={() => setCheckedShifts(isChecked ? others : [...others, shift])}
       />
@@ -115,7 +125,7 @@ export function DashboardLists({ branchId, counts, initialShiftId }: DashboardLi
     <Row gap={24} align="stretch" isFlexible>
       <Stack isFlexible>
         <Row isSpread isWrapping>
-          <ListTabs list={list} counts={counts} onSelect={selectList} />
+          <DashboardTabs list={list} counts={counts} onSelect={selectList} />
           {canSelect && (
             <Button
               variant="link"
@@ -136,13 +146,13 @@ export function DashboardLists({ branchId, counts, initialShiftId }: DashboardLi
         {reportCard}
         <PagedList
           key={list}
-          query={query}
+          query={collapsedQuery}
           getKey={({ id }) => id}
-          renderItem={renderShift}
+          renderItem={checkedShifts ? renderCheckbox : renderCard}
           empty={EMPTY_STATES[list]}
         />
       </Stack>
-      {isSplit && paneShiftId ? <OfficeShiftPane key={paneShiftId} shiftId={paneShiftId} /> : null}
+      {isSplit && paneTarget && renderPane(paneTarget)}
     </Row>
   );
 }

@@ -2,6 +2,7 @@ import { officesApi, type Branch } from '@dental-shifts/domain/offices/api';
 import { formatCount } from '@dental-shifts/domain/plural';
 import { shiftsApi, type OfficeShiftDetail } from '@dental-shifts/domain/shifts/api';
 import { isMaterialChange } from '@dental-shifts/domain/shifts/posting';
+import { CLOSED_SHIFT_MESSAGES } from '@dental-shifts/domain/shifts/shift-summary';
 import { useState, type ReactNode } from 'react';
 import { useAppNavigation, type ScreenProps } from '../../core/navigation';
 import { useApiQuery } from '../../core/queries';
@@ -55,7 +56,17 @@ function EditForm({ shift, branches }: { shift: OfficeShiftDetail; branches: Bra
     setShiftVersion(shift.version);
   }
 
-  const isOutdated = shift.version !== shiftVersion && !form.isPending;
+  function renderNotice(): ReactNode {
+    if (shift.status !== 'open') return <Notice tone="warning">{CLOSED_SHIFT_MESSAGES[shift.status]}</Notice>;
+    if (shift.version === shiftVersion || form.isPending)
+      return <WithdrawalWarning shift={shift} values={form.values} />;
+    return (
+      <Notice tone="warning" action={<Button variant="link" isCompact label="Load it" onPress={loadLatestVersion} />}>
+        Someone else has saved a newer version.
+      </Notice>
+    );
+  }
+
   return (
     <PostingForm
       title={TITLE}
@@ -65,18 +76,7 @@ function EditForm({ shift, branches }: { shift: OfficeShiftDetail; branches: Bra
       renderDates={(today) => (
         <DatesField form={form} name="dates" label="Date" today={today} pickDate={(_, date) => [date]} />
       )}
-      notice={
-        isOutdated ? (
-          <Notice
-            tone="warning"
-            action={<Button variant="link" isCompact label="Load it" onPress={loadLatestVersion} />}
-          >
-            Someone else has saved a newer version.
-          </Notice>
-        ) : (
-          <WithdrawalWarning shift={shift} values={form.values} />
-        )
-      }
+      notice={renderNotice()}
     />
   );
 }

@@ -2,7 +2,8 @@ import { formatTime } from '@dental-shifts/domain/clock-time';
 import { moveArrivalWithStart } from '@dental-shifts/domain/shifts/terms';
 import { timeInput } from '@dental-shifts/domain/typed-input';
 import { useRef, type ReactNode } from 'react';
-import { FieldRow, TimeField, anchorToStart } from '../../ui/form/typed-fields';
+import { FieldRow } from '../../ui/form/field-row';
+import { TimeField, anchorToStart } from '../../ui/form/time-field';
 import type { Form } from '../../ui/form/use-schema-form';
 import type { PostingValues } from './posting-values';
 
@@ -21,7 +22,7 @@ export function HoursFields({ form }: { form: Form<PostingValues> }): ReactNode 
   }
 
   return (
-    <FieldRow>
+    <FieldRow form={form} names={['startTime', 'endTime', 'arrivalTime']}>
       <TimeField form={form} name="startTime" label="Start" onEdit={moveArrival} />
       <TimeField form={form} name="endTime" label="End" anchor={anchorToStart('after', startText)} />
       <TimeField

@@ -5,14 +5,13 @@ import { shiftsApi, type OfficeShiftDetail } from '@dental-shifts/domain/shifts/
 import type { ReactNode } from 'react';
 import type { ScreenProps } from '../../core/navigation';
 import { useApiQuery, usePagedQuery } from '../../core/queries';
-import { Row, Stack } from '../../ui/layout';
 import { PagedList } from '../../ui/paged-list';
 import { QueryView } from '../../ui/query-view';
-import { ListScreen, ScrollArea } from '../../ui/screen';
-import { Heading, Hint } from '../../ui/text';
-import { MIN_TOUCH_SIZE } from '../../ui/theme';
+import { ListScreen, ScrollArea, type FrameProps } from '../../ui/screen';
 import { ApplicantCard } from '../applications/applicant-card';
 import { formatShiftHours } from '../shift-cards/format-shift-hours';
+import { SeriesLink } from '../shift-cards/series-link';
+import { DetailPane } from './detail-pane';
 import { EditShiftButton } from './edit-shift-button';
 import { OfficeShiftDetails } from './office-shift-details';
 
@@ -30,7 +29,10 @@ function ApplicantList({ shift }: { shift: OfficeShiftDetail }): ReactNode {
 
 function renderShift(shift: OfficeShiftDetail): ReactNode {
   return shift.status === 'open' ? (
-    <ApplicantList shift={shift} />
+    <>
+      <SeriesLink seriesId={shift.seriesId} detail="Confirm several dates at once" />
+      <ApplicantList shift={shift} />
+    </>
   ) : (
     <ScrollArea>
       <OfficeShiftDetails shift={shift} />
@@ -38,37 +40,29 @@ function renderShift(shift: OfficeShiftDetail): ReactNode {
   );
 }
 
-function getTitles(shift: OfficeShiftDetail | undefined): { title: string; subtitle?: string } {
+function getHeader(shift: OfficeShiftDetail | undefined): Pick<FrameProps, 'title' | 'subtitle' | 'headerActions'> {
   if (!shift) return { title: 'Shift' };
   return {
     title: `${ROLE_LABELS[shift.role]} ${shift.status === 'open' ? 'applicants' : 'shift'}`,
     subtitle: `${formatDate(shift.localDate, 'medium')} · ${formatShiftHours(shift)}`,
+    headerActions: <EditShiftButton shift={shift} />,
   };
 }
 
 export function OfficeShiftScreen({ route }: ScreenProps<'Shift'>): ReactNode {
   const query = useApiQuery(shiftsApi.getOfficeShift, { shiftId: route.params.shiftId });
   return (
-    <ListScreen {...getTitles(query.data)} headerActions={query.data && <EditShiftButton shift={query.data} />}>
+    <ListScreen {...getHeader(query.data)}>
       <QueryView query={query}>{renderShift}</QueryView>
     </ListScreen>
   );
 }
 
-/** The same content, beside the Dashboard's list. */
 export function OfficeShiftPane({ shiftId }: { shiftId: string }): ReactNode {
   const query = useApiQuery(shiftsApi.getOfficeShift, { shiftId });
-  const { title, subtitle } = getTitles(query.data);
   return (
-    <Stack role="region" aria-label="Selected shift" isFlexible>
-      <Row style={{ minHeight: MIN_TOUCH_SIZE }}>
-        <Stack gap={0} isFlexible>
-          <Heading>{title}</Heading>
-          <Hint>{subtitle}</Hint>
-        </Stack>
-        {query.data && <EditShiftButton shift={query.data} />}
-      </Row>
+    <DetailPane {...getHeader(query.data)}>
       <QueryView query={query}>{renderShift}</QueryView>
-    </Stack>
+    </DetailPane>
   );
 }

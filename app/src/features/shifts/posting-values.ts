@@ -7,7 +7,8 @@ import type { Posting } from '@dental-shifts/domain/shifts/posting';
 import type { Terms } from '@dental-shifts/domain/shifts/terms';
 import { createTimeInput, minutesInput, rateInput, timeInput } from '@dental-shifts/domain/typed-input';
 import { z } from 'zod';
-import { anchorToStart, formatMinutes } from '../../ui/form/typed-fields';
+import { anchorToStart } from '../../ui/form/time-field';
+import { formatMinutes } from '../../ui/form/typed-fields';
 
 type TypedField = keyof Terms | 'recareMinutes' | 'payrollType';
 
@@ -42,14 +43,17 @@ export function toPostingText(posting: Posting): PostingText {
   };
 }
 
-/** The branch's last posting for `role`, which defaults to the role posted most recently. */
+/**
+ * The branch's last posting for `role`, which defaults to the role posted most recently. Its notes are left out,
+ * because they often describe one day, and a quick post would repeat them unread.
+ */
 export function getStartingText(
   lastPostings: Posting[],
   role: Role = lastPostings[0]?.role ?? 'hygienist',
 ): PostingText {
   const lastPosting = lastPostings.find((posting) => posting.role === role);
   return lastPosting
-    ? toPostingText(lastPosting)
+    ? toPostingText({ ...lastPosting, notes: '' })
     : { ...FIRST_POSTING, role, allowsInstantBooking: lastPostings[0]?.allowsInstantBooking ?? false };
 }
 

@@ -3,8 +3,9 @@ import { formatCount } from '@dental-shifts/domain/plural';
 import { MAX_SERIES_DATES } from '@dental-shifts/domain/shifts/batch';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../ui/button';
-import { ChipGroup, toggleItem } from '../../ui/chip';
+import { toggleItem } from '../../ui/chip';
 import { WEEKDAY_OPTIONS } from '../../ui/form/choice-fields';
+import { OptionGrid } from '../../ui/form/option-grid';
 import { Row } from '../../ui/layout';
 import { MonthCalendar, type DayAppearance } from '../../ui/month-calendar';
 import { Notice } from '../../ui/notice';
@@ -42,7 +43,8 @@ function RepeatSheet({ today, dates, onChange, onClose }: RepeatDatesProps & { o
   }
 
   function renderFooter(): ReactNode {
-    if (repeatedDates.length === 0) return <Notice>Choose the weekdays, and a last day after the first.</Notice>;
+    if (weekdays.length === 0) return <Notice>Choose the weekdays.</Notice>;
+    if (repeatedDates.length === 0) return <Notice>Choose a later last day.</Notice>;
     if (repeatedDates.length > MAX_SERIES_DATES)
       return (
         <Notice tone="danger">
@@ -55,14 +57,14 @@ function RepeatSheet({ today, dates, onChange, onClose }: RepeatDatesProps & { o
   return (
     <Sheet title="Repeat weekly" onClose={onClose} footer={renderFooter()}>
       <SectionTitle>{`From ${formatDate(firstDate, 'long')}, every`}</SectionTitle>
-      <ChipGroup
+      <OptionGrid
         label="Weekdays"
         options={WEEKDAY_OPTIONS}
         selected={weekdays}
         onPress={(weekday) => setWeekdays(toggleItem(weekdays, weekday))}
       />
       <SectionTitle>{`Until ${formatDate(lastDate, 'long')}`}</SectionTitle>
-      <ChipGroup label="Length" options={lengthOptions} selected={lastDate} onPress={setLastDate} />
+      <OptionGrid label="Length" options={lengthOptions} selected={lastDate} onPress={setLastDate} />
       <MonthCalendar today={today} initialDate={firstDate} getAppearance={getAppearance} onPressDate={setLastDate} />
     </Sheet>
   );

@@ -1,80 +1,83 @@
 import { applicationsApi } from '@dental-shifts/domain/applications/api';
-import { formatCount } from '@dental-shifts/domain/plural';
 import { ROLE_LABELS } from '@dental-shifts/domain/roles';
 import { shiftsApi, type OfficeShift } from '@dental-shifts/domain/shifts/api';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import type { ScreenProps } from '../../core/navigation';
 import { useApiQuery } from '../../core/queries';
 import { EmptyState } from '../../ui/empty-state';
+import { Notice } from '../../ui/notice';
 import { QueryView } from '../../ui/query-view';
-import { Screen } from '../../ui/screen';
-import { Hint, SectionTitle } from '../../ui/text';
+import { Screen, ScrollArea } from '../../ui/screen';
+import { SectionTitle } from '../../ui/text';
 import { SeriesApplicantCard } from '../applications/series-applicant-card';
-import { DateChecklist, type ChecklistDate } from '../shift-cards/date-checklist';
 import { useBatchReport } from '../shift-cards/use-batch-report';
-import { CancelShiftsButton } from './cancel-shifts-button';
+import { DetailPane } from './detail-pane';
+import { SeriesDates } from './series-dates';
+import { SuggestionsLink } from './suggestions-link';
 
-function toChecklistDate({ id, localDate, bookedProviderName, applicantCount }: OfficeShift): ChecklistDate {
+function countOpenShifts(shifts: OfficeShift[]): number {
+  return shifts.filter(({ status }) => status === 'open').length;
+}
+
+function getHeader(shifts: OfficeShift[] = []): { title: string; subtitle?: string } {
+  const [firstShift] = shifts;
+  if (!firstShift) return { title: 'Series' };
+  const openCount = countOpenShifts(shifts);
   return {
-    shiftId: id,
-    localDate,
-    isSelectable: true,
-    detail: bookedProviderName ? `Booked: ${bookedProviderName}` : `Open · ${formatCount(applicantCount, 'applicant')}`,
+    title: `${ROLE_LABELS[firstShift.role]} series`,
+    subtitle: `${firstShift.branchName} · ${shifts.length - openCount} booked, ${openCount} open`,
   };
+}
+
+function SeriesDetails({ seriesId, shifts }: { seriesId: string; shifts: OfficeShift[] }): ReactNode {
+  const applicantsQuery = useApiQuery(applicationsApi.listSeriesApplicants, { seriesId });
+  const [reportCard, reportBatch] = useBatchReport();
+  const branchId = shifts[0]?.branchId;
+  if (!branchId) return <EmptyState icon="calendar" title="This series has no dates left" />;
+
+  const firstOpenShift = shifts.find(({ status }) => status === 'open');
+  const cardProps = { branchId, openCount: countOpenShifts(shifts), reportBatch };
+  return (
+    <>
+      {reportCard}
+      {firstOpenShift && (
+        <>
+          <SectionTitle>Who covers the most open dates</SectionTitle>
+          <QueryView query={applicantsQuery} skeletonCount={1}>
+            {(applicants) =>
+              applicants.map((applicant) => (
+                <SeriesApplicantCard key={applicant.provider.id} applicant={applicant} {...cardProps} />
+              ))
+            }
+          </QueryView>
+          {applicantsQuery.data?.length === 0 && (
+            <Notice icon="people">Applicants appear here the moment they apply.</Notice>
+          )}
+          <SuggestionsLink shiftId={firstOpenShift.id} />
+        </>
+      )}
+      <SeriesDates shifts={shifts} />
+    </>
+  );
 }
 
 export function SeriesScreen({ route }: ScreenProps<'Series'>): ReactNode {
   const { seriesId } = route.params;
-  const shiftsQuery = useApiQuery(shiftsApi.listSeriesShifts, { seriesId });
-  const applicantsQuery = useApiQuery(applicationsApi.listSeriesApplicants, { seriesId });
-  const [selectedIds, setSelectedIds] = useState<string[]>([]);
-  const [reportCard, reportBatch] = useBatchReport();
-
-  const shifts = shiftsQuery.data ?? [];
-  const [firstShift] = shifts;
-  const openCount = shifts.filter(({ status }) => status === 'open').length;
-  const selectedShifts = shifts.filter(({ id }) => selectedIds.includes(id));
-  const footer = (selectedShifts.length > 0 || reportCard) && (
-    <>
-      {reportCard}
-      {selectedShifts.length > 0 && <CancelShiftsButton shifts={selectedShifts} reportBatch={reportBatch} />}
-    </>
-  );
-
-  if (!firstShift) {
-    return (
-      <Screen title="Series" footer={footer}>
-        <QueryView query={shiftsQuery}>
-          {() => <EmptyState icon="calendar" title="This series has no dates left" />}
-        </QueryView>
-      </Screen>
-    );
-  }
+  const query = useApiQuery(shiftsApi.listSeriesShifts, { seriesId });
   return (
-    <Screen
-      title={`${ROLE_LABELS[firstShift.role]} series`}
-      subtitle={`${firstShift.branchName} · ${shifts.length - openCount} booked, ${openCount} open`}
-      footer={footer}
-    >
-      <SectionTitle>Who covers the most</SectionTitle>
-      <QueryView query={applicantsQuery} skeletonCount={1}>
-        {(applicants) =>
-          applicants.map((applicant) => (
-            <SeriesApplicantCard
-              key={applicant.provider.id}
-              applicant={applicant}
-              branchId={firstShift.branchId}
-              openCount={openCount}
-              reportBatch={reportBatch}
-            />
-          ))
-        }
-      </QueryView>
-      {applicantsQuery.data?.length === 0 && (
-        <Hint>{openCount === 0 ? 'Every date is booked.' : 'Nobody has applied for the open dates yet.'}</Hint>
-      )}
-      <SectionTitle>All dates. Select any to cancel them</SectionTitle>
-      <DateChecklist dates={shifts.map(toChecklistDate)} selectedIds={selectedIds} onChange={setSelectedIds} />
+    <Screen {...getHeader(query.data)}>
+      <QueryView query={query}>{(shifts) => <SeriesDetails seriesId={seriesId} shifts={shifts} />}</QueryView>
     </Screen>
+  );
+}
+
+export function SeriesPane({ seriesId }: { seriesId: string }): ReactNode {
+  const query = useApiQuery(shiftsApi.listSeriesShifts, { seriesId });
+  return (
+    <DetailPane {...getHeader(query.data)}>
+      <ScrollArea>
+        <QueryView query={query}>{(shifts) => <SeriesDetails seriesId={seriesId} shifts={shifts} />}</QueryView>
+      </ScrollArea>
+    </DetailPane>
   );
 }

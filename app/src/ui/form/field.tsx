@@ -1,5 +1,5 @@
 import { useField } from '@tanstack/react-form';
-import { use, useEffect, useId, useRef, type ReactNode, type RefObject } from 'react';
+import { createContext, use, useEffect, useRef, type ReactNode, type RefObject } from 'react';
 import type { HostInstance, StyleProp, ViewStyle } from 'react-native';
 import { ScrollIntoViewContext } from '../../platform/scroll-into-view';
 import { Stack } from '../layout';
@@ -30,7 +30,7 @@ export function useFormField<Values, Value, Control extends HostInstance>({
   form,
   name,
 }: Pick<FieldProps<Values, Value>, 'form' | 'name'>): [FormField<Value>, RefObject<Control | null>] {
-  const { api, getError, focusByName } = form.internals;
+  const { api, getError, getMessageId, focusByName } = form.internals;
   const field = useField({ form: api, name });
   const controlRef = useRef<Control>(null);
   const scrollIntoView = use(ScrollIntoViewContext);
@@ -52,7 +52,7 @@ export function useFormField<Values, Value, Control extends HostInstance>({
       setValue,
       markBlurred: field.handleBlur,
       error: getError(name),
-      messageId: useId(),
+      messageId: getMessageId(name),
     },
     controlRef,
   ];
@@ -63,19 +63,27 @@ interface FieldFrameProps extends Pick<FieldProps<never, never>, 'label' | 'hint
   children: ReactNode;
 }
 
-/** The label above a control, and its error or hint below. */
-export function FieldFrame({ label, hint, style, field: { error, messageId }, children }: FieldFrameProps): ReactNode {
+export const IsInFieldRowContext = createContext(false);
+
+export function FieldError({ id, error }: { id: string; error: string | undefined }): ReactNode {
+  if (!error) return null;
   return (
-    <Stack gap={4} style={style}>
+    <Hint id={id} role="alert" aria-live="polite" color="danger">
+      {error}
+    </Hint>
+  );
+}
+
+/** The label above a control, and its error or hint below. Inside a `FieldRow`, the row shows the error. */
+export function FieldFrame({ label, hint, style, field: { error, messageId }, children }: FieldFrameProps): ReactNode {
+  const isInRow = use(IsInFieldRowContext);
+  return (
+    <Stack gap={4} style={[isInRow && { flexGrow: 1, flexBasis: 112 }, style]}>
       <Text variant="small" isStrong aria-hidden>
         {label}
       </Text>
       {children}
-      {error ? (
-        <Hint id={messageId} role="alert" aria-live="polite" color="danger">
-          {error}
-        </Hint>
-      ) : null}
+      {!isInRow && <FieldError id={messageId} error={error} />}
       {hint && !error ? <Hint id={messageId}>{hint}</Hint> : null}
     </Stack>
   );

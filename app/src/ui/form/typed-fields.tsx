@@ -1,46 +1,12 @@
 /** Fields that take what people type, and show what they understood when they lose focus. */
-import { formatTime, toClockTime, toMinutes } from '@dental-shifts/domain/clock-time';
 import { formatDate } from '@dental-shifts/domain/local-date';
 import { formatMoney } from '@dental-shifts/domain/money';
-import { createTimeInput, dateInput, minutesInput, rateInput } from '@dental-shifts/domain/typed-input';
-import type { TimeAnchor } from '@dental-shifts/domain/typed-time';
+import { dateInput, minutesInput, rateInput } from '@dental-shifts/domain/typed-input';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Button } from '../button';
-import { ChipGroup } from '../chip';
-import { Icon } from '../icon';
-import { Row } from '../layout';
-import { Sheet } from '../sheet';
-import { SectionTitle } from '../text';
-import { Touchable } from '../touchable';
-import { useDisclosure } from '../use-disclosure';
 import { TextField, type TextFieldProps } from './text-field';
-
-const FIRST_HOUR = 5;
-const LAST_HOUR = 22;
-const HOUR_OPTIONS = Array.from({ length: LAST_HOUR - FIRST_HOUR + 1 }, (_, index) => {
-  const hour = FIRST_HOUR + index;
-  return { value: hour, label: formatTime(toClockTime(hour * 60)).replace(':00', '') };
-});
-const MINUTE_OPTIONS = [0, 15, 30, 45].map((minute) => ({ value: minute, label: toClockTime(minute).slice(2) }));
 
 export function formatMinutes(minutes: number): string {
   return `${minutes} min`;
-}
-
-/** Makes an end or arrival time be read relative to the typed start, once that is a valid time. */
-export function anchorToStart(relation: TimeAnchor['relation'], startText: string): TimeAnchor | undefined {
-  const startTime = createTimeInput().safeParse(startText).data;
-  return startTime ? { relation, startTime } : undefined;
-}
-
-/** Short fields side by side. They wrap on a narrow screen. */
-export function FieldRow({ children }: { children: ReactNode }): ReactNode {
-  return (
-    <Row align="flex-start" isWrapping>
-      {children}
-    </Row>
-  );
 }
 
 export function RateField<Values>(props: TextFieldProps<Values>): ReactNode {
@@ -48,7 +14,6 @@ export function RateField<Values>(props: TextFieldProps<Values>): ReactNode {
     <TextField
       inputMode="decimal"
       selectTextOnFocus
-      style={styles.inRow}
       formatText={(text) => rateInput.transform(formatMoney).safeParse(text).data}
       {...props}
     />
@@ -60,7 +25,6 @@ export function MinutesField<Values>(props: TextFieldProps<Values>): ReactNode {
     <TextField
       inputMode="numeric"
       selectTextOnFocus
-      style={styles.inRow}
       formatText={(text) => minutesInput.transform(formatMinutes).safeParse(text).data}
       {...props}
     />
@@ -80,91 +44,3 @@ export function DateField<Values>(props: TextFieldProps<Values>): ReactNode {
     />
   );
 }
-
-interface TimeSheetProps {
-  title: string;
-  clockTime: string;
-  onChange: (clockTime: string) => void;
-  onClose: () => void;
-}
-
-function TimeSheet({ title, clockTime, onChange, onClose }: TimeSheetProps): ReactNode {
-  const hour = Math.floor(toMinutes(clockTime) / 60);
-  const minute = toMinutes(clockTime) % 60;
-
-  function confirmTime(): void {
-    onChange(clockTime);
-    onClose();
-  }
-
-  return (
-    <Sheet
-      title={title}
-      onClose={onClose}
-      footer={<Button label={`Use ${formatTime(clockTime)}`} onPress={confirmTime} />}
-    >
-      <SectionTitle>Hour</SectionTitle>
-      <ChipGroup
-        label="Hour"
-        options={HOUR_OPTIONS}
-        selected={hour}
-        onPress={(value) => onChange(toClockTime(value * 60 + minute))}
-      />
-      <SectionTitle>Minutes</SectionTitle>
-      <ChipGroup
-        label="Minutes"
-        options={MINUTE_OPTIONS}
-        selected={minute}
-        onPress={(value) => onChange(toClockTime(hour * 60 + value))}
-      />
-    </Sheet>
-  );
-}
-
-export function TimeField<Values>({ anchor, ...props }: TextFieldProps<Values> & { anchor?: TimeAnchor }): ReactNode {
-  const { form, name, label } = props;
-  const picker = useDisclosure();
-  const timeInput = createTimeInput(anchor);
-
-  function pickTime(clockTime: string): void {
-    form.setValues({ [name]: formatTime(clockTime) } as Partial<Values>);
-    props.onEdit?.(formatTime(clockTime));
-  }
-
-  const pickerButton = (
-    <Touchable
-      aria-label={`Pick ${label.toLowerCase()} time`}
-      hitSlop={10}
-      onPress={picker.open}
-      style={styles.pickerButton}
-    >
-      <Icon name="down" size={16} color="muted" />
-    </Touchable>
-  );
-  return (
-    <>
-      <TextField
-        keyboardType="numbers-and-punctuation"
-        autoCorrect={false}
-        selectTextOnFocus
-        style={styles.inRow}
-        accessory={pickerButton}
-        formatText={(text) => timeInput.transform(formatTime).safeParse(text).data}
-        {...props}
-      />
-      {picker.isOpen && (
-        <TimeSheet
-          title={`${label} time`}
-          clockTime={timeInput.safeParse(form.values[name]).data ?? '08:00'}
-          onChange={pickTime}
-          onClose={picker.close}
-        />
-      )}
-    </>
-  );
-}
-
-const styles = StyleSheet.create({
-  inRow: { flexGrow: 1, flexBasis: 112 },
-  pickerButton: { width: 26, alignSelf: 'stretch', justifyContent: 'center', paddingLeft: 2 },
-});

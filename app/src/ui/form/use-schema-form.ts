@@ -1,6 +1,6 @@
 import { ApiError, collectFieldErrors } from '@dental-shifts/domain/errors';
 import { useForm, useSelector, type AnyFormApi } from '@tanstack/react-form';
-import { useRef, useState } from 'react';
+import { useId, useRef, useState } from 'react';
 import type { z } from 'zod';
 
 type FormValues = Record<string, unknown>;
@@ -27,8 +27,13 @@ export interface Form<Values> extends FormStatus {
   reset: () => void;
   /** Makes a submission wait for `work`, such as an upload, and stop if it resolves to false. */
   delaySubmissionUntil: (work: Promise<boolean>) => void;
-  /** For `useFormField`. */
-  internals: { api: AnyFormApi; getError: (name: string) => string | undefined; focusByName: Map<string, () => void> };
+  /** For `useFormField` and `FieldRow`. */
+  internals: {
+    api: AnyFormApi;
+    getError: (name: string) => string | undefined;
+    getMessageId: (name: string) => string;
+    focusByName: Map<string, () => void>;
+  };
 }
 
 interface FormOptions<Values, Output> {
@@ -52,6 +57,7 @@ export function useSchemaForm<Values extends object, Output>({
   onSubmit,
   resetsOnSuccess,
 }: FormOptions<Values, Output>): Form<Values> {
+  const formId = useId();
   const [initialValues] = useState(defaultValues as FormValues);
   const [focusByName] = useState(() => new Map<string, () => void>());
   const [failure, setFailure] = useState<{ error: ApiError; values: FormValues } | null>(null);
@@ -94,7 +100,7 @@ export function useSchemaForm<Values extends object, Output>({
     isPending: isSubmitting,
     error: failure?.values === values && !findInvalidField(failure.error) ? failure.error.message : undefined,
     hasUnsavedChanges: !isDefaultValue && !isSubmitting && !isSubmitSuccessful,
-    internals: { api, getError, focusByName },
+    internals: { api, getError, getMessageId: (name) => `${formId}-${name}`, focusByName },
     reset: () => api.reset(),
     setValues(changes) {
       for (const [name, value] of Object.entries(changes))
