@@ -1,0 +1,68 @@
+import { listDates } from '@dental-shifts/domain/local-date';
+import { expect } from '@playwright/test';
+import { applyToShift, bookShift, postSeries, postShift } from '../../dev/fixtures/shifts';
+import { getDateCheckbox, getShiftCards } from './support/booking-locators';
+import { test } from './support/booking-test';
+import { getButton, getToast } from './support/locators';
+
+const MAX_MOUNTED_ROW_COUNT = 25;
+
+test('bulk delete reports each shift that was booked after it was selected', async ({ office, provider, openApp }) => {
+  const mondayShiftId = await postShift(office, '2027-03-08');
+  await postShift(office, '2027-03-09');
+  const wednesdayShiftId = await postShift(office, '2027-03-10');
+  const page = await openApp(office);
+  await getButton(page, 'Select').click();
+  await getButton(page, 'Select all').click();
+  await bookShift(office, provider, mondayShiftId);
+  await bookShift(office, provider, wednesdayShiftId);
+
+  await getButton(page, 'Delete').click();
+  await getButton(page, 'Delete 3 shifts').click();
+
+  await expect(page.getByRole('alert')).toContainText('Mar 8, Mar 10: Shift has a confirmed provider — cancel first.');
+  await expect(page.getByRole('alert')).toContainText('Deleted Mar 9');
+});
+
+test('a long Marketplace keeps its scroll position and few rows under an open shift', async ({
+  office,
+  provider,
+  openApp,
+}) => {
+  await Promise.all(listDates('2027-03-02', '2027-05-20').map((date) => postShift(office, date)));
+  const page = await openApp(provider);
+  const mountedRows = page.getByText(/^Arrive 7:45 AM/);
+  const card = getShiftCards(page, 'Monday, May 3');
+  await getShiftCards(page).first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 500);
+    await expect(card).toBeAttached({ timeout: 1 });
+  }).toPass({ intervals: [50] });
+  await card.click({ trial: true });
+  const initialBox = await card.boundingBox();
+
+  await card.click();
+  await getButton(page, 'Apply').click();
+  await expect(getToast(page)).toHaveText('Application sent');
+  expect(await mountedRows.count()).toBeLessThan(MAX_MOUNTED_ROW_COUNT);
+  await getButton(page, 'Back').click();
+
+  await expect(card).toContainText('Applied');
+  expect((await card.boundingBox())?.y).toBe(initialBox?.y);
+  expect(await mountedRows.count()).toBeLessThan(MAX_MOUNTED_ROW_COUNT);
+});
+
+test('My Schedule shows a series as one card, which leads to each date', async ({ office, provider, openApp }) => {
+  const shiftIds = await postSeries(office, listDates('2027-03-08', '2027-03-31'));
+  await Promise.all(shiftIds.map((shiftId) => applyToShift(provider, shiftId)));
+  const page = await openApp(provider, '/schedule');
+  await expect(getShiftCards(page)).toHaveText([/23 more dates/]);
+
+  await getShiftCards(page).click();
+  await getButton(page, /^Tuesday, March 9 /).click();
+  await getButton(page, 'Withdraw').click();
+  await expect(getToast(page)).toHaveText('Application withdrawn');
+  await getButton(page, 'Back').click();
+
+  await expect(getDateCheckbox(page, 'Tuesday, March 9')).toBeVisible();
+});
