@@ -10,7 +10,6 @@ import { createDatabase, dropDatabase, getDatabaseUrl } from '../../dev/database
 import { createAccountFactory } from '../../dev/fixtures/accounts';
 import { createManualClock } from '../../dev/stand-ins/manual-clock';
 import { startStandIns } from '../../dev/stand-ins/start-stand-ins';
-import { START_TIME } from '../support/test-server';
 import { installJournal } from './checker/journal';
 import { startCluster } from './cluster';
 
@@ -18,6 +17,8 @@ import { startCluster } from './cluster';
 export const SERVER_APPLICATION_NAME = 'simulated-server';
 
 const CHECKER_TIMEOUT_MS = 300_000;
+/** Two weeks before daylight saving time begins, so that a long run crosses the change. */
+const START_TIME = '2027-03-01T06:00:00-06:00';
 
 export type Environment = Awaited<ReturnType<typeof startEnvironment>>;
 
