@@ -1,6 +1,5 @@
 import { userInfo } from 'node:os';
 import {
-  CamelCasePlugin,
   Kysely,
   PostgresDialect,
   type PostgresPool,
@@ -12,6 +11,7 @@ import pg from 'pg';
 import type { Config } from '../config';
 import { DatabasePool } from './database-pool';
 import type { DB } from './database-types';
+import { RowMapper } from './row-mapper';
 import { hashText } from './secrets';
 
 const CLIENT_TIMEOUT_MARGIN_MS = 500;
@@ -30,6 +30,8 @@ export interface DatabaseConnections {
 pg.types.setTypeParser(pg.types.builtins.DATE, (date) => date);
 pg.types.setTypeParser(pg.types.builtins.TIME, (time) => time.slice(0, 5));
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+// The same result as pg's own parser in less than half the time.
+pg.types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (instant) => new Date(instant));
 
 /** pg takes its default user from `USER`, which most containers leave unset. */
 export function addDefaultUser(databaseUrl: string): string {
@@ -63,18 +65,21 @@ export function registerPreparedStatement(text: string): void {
 }
 
 function createKysely(pool: pg.Pool): Database {
+  const rowMapper = new RowMapper();
   const dialectPool: PostgresPool = {
     end: () => pool.end(),
     async connect() {
       const client = await pool.connect();
-      const query = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
-        client.query({ text, values, name: statementNamesByText.get(text) });
+      async function query(text: string, values: unknown[]): Promise<pg.QueryResult> {
+        const result = await client.query({ text, values, name: statementNamesByText.get(text), rowMode: 'array' });
+        return Object.assign(result, { rows: rowMapper.toObjects(result) });
+      }
       return { query: query as unknown as PostgresPoolClient['query'], release: () => client.release() };
     },
   };
   return new Kysely<DB>({
     dialect: new PostgresDialect({ pool: dialectPool }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    plugins: [rowMapper],
   });
 }
 
