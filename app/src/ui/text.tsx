@@ -23,7 +23,7 @@ export function Text({
       maxFontSizeMultiplier={variant === 'title' ? MAX_FONT_SCALE.title : MAX_FONT_SCALE.default}
       {...props}
       style={[
-        { fontFamily: FONT_FAMILY, color: colors[color], flexShrink: 1 },
+        { fontFamily: FONT_FAMILY, color: colors[color], flexShrink: 1, minWidth: 0 },
         TYPE_SCALE[variant],
         isStrong && { fontWeight: '600' },
         isCentered && { textAlign: 'center' },
