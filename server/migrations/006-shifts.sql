@@ -57,7 +57,7 @@ CREATE INDEX ON shifts (branch_id, status, starts_at, id);
 CREATE INDEX ON shifts (branch_id, role, posted_at);
 CREATE INDEX ON shifts (series_id, status, starts_at, id) INCLUDE (local_date, ends_at) WHERE series_id IS NOT NULL;
 CREATE INDEX shifts_posted_rates ON shifts (role, cell, posted_at)
-  INCLUDE (x, y, z, office_id, rate_cents) WHERE status <> 'deleted';
+  INCLUDE (x, y, z, office_id, rate_cents, id, series_id) WHERE status <> 'deleted';
 
 CREATE TYPE application_status AS ENUM ('pending', 'countered', 'accepted', 'declined', 'withdrawn', 'stale');
 CREATE TYPE application_end_reason AS ENUM (

@@ -39,6 +39,14 @@ test('four offices give no range, however many shifts they post', async ({ serve
   expect(await getRateRange(office, office.branchId)).toBeNull();
 });
 
+test('a long series counts as one rate', async ({ server, office }) => {
+  await postMarketRates(server, [40_00, 48_00, 50_00, 56_00]);
+
+  await postSeries(office, listDates(TOMORROW, '2027-04-30'), { rateCents: 90_00 });
+
+  expect(await getRateRange(office, office.branchId)).toEqual({ lowCents: 48_00, highCents: 56_00 });
+});
+
 test('negotiated rates, other roles and distant offices do not enter the range', async ({
   server,
   office,

@@ -18,17 +18,22 @@ export const getRateRange = defineRoute(shiftsApi.getRateRange, async ({ db, now
     .select(['latitude', 'longitude'])
     .where('id', '=', branchId)
     .executeTakeFirstOrThrow(() => createNotFoundError('branch'));
-  const range = await db
+  // A series is one post, so that one office's 60 dates cannot set both ends of the range.
+  const posts = db
     .selectFrom('shifts')
-    .select([
-      sql<number>`percentile_disc(0.25) WITHIN GROUP (ORDER BY rate_cents)`.as('lowCents'),
-      sql<number>`percentile_disc(0.75) WITHIN GROUP (ORDER BY rate_cents)`.as('highCents'),
-    ])
+    .select(({ fn }) => ['officeId', fn.min('rateCents').as('rateCents'), fn.countAll().as('shiftCount')])
     .where('role', '=', role)
     .where('status', '<>', 'deleted')
     .where('postedAt', '>=', addMilliseconds(now, -PERIOD_MS))
     .where(isWithinMiles('shifts.', branch, RADIUS_MILES))
-    .having(sql<boolean>`count(*) >= ${MIN_SHIFT_COUNT} AND count(DISTINCT office_id) >= ${MIN_OFFICE_COUNT}`)
+    .groupBy(({ fn }) => [fn.coalesce('seriesId', 'id'), 'officeId']);
+  const range = await db
+    .selectFrom(posts.as('posts'))
+    .select([
+      sql<number>`percentile_disc(0.25) WITHIN GROUP (ORDER BY rate_cents)`.as('lowCents'),
+      sql<number>`percentile_disc(0.75) WITHIN GROUP (ORDER BY rate_cents)`.as('highCents'),
+    ])
+    .having(sql<boolean>`sum(shift_count) >= ${MIN_SHIFT_COUNT} AND count(DISTINCT office_id) >= ${MIN_OFFICE_COUNT}`)
     .executeTakeFirst();
   return { range: range ?? null };
 });
