@@ -12,7 +12,7 @@ function createProject(platform) {
   const babelOptions = {
     presets: ['babel-preset-expo'],
     plugins: ['@babel/plugin-transform-dynamic-import'],
-    caller: { name: 'metro', bundler: 'jest', platform },
+    caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform },
   };
   return {
     preset: `jest-expo/${platform}`,

@@ -20,7 +20,9 @@ function waitUntilCached(device: Device, text: string) {
 describe('secure storage', () => {
   test('keeps the user signed in after a restart, without the SQLite cache', async () => {
     const device = new Device();
-    await launchAsProvider(device);
+    await launchApp(device);
+    await submitSignIn(await server.createProvider());
+    await findHeading('Marketplace');
     device.sqliteStore.clear();
 
     await launchApp(device);
@@ -30,8 +32,10 @@ describe('secure storage', () => {
 
   test('stores no session without "Stay signed in"', async () => {
     const device = new Device();
+    await launchApp(device);
 
-    await launchAsProvider(device, { staySignedIn: false });
+    await submitSignIn(await server.createProvider(), { staySignedIn: false });
+    await findHeading('Marketplace');
 
     expect([...device.secureStore.keys()]).toEqual([]);
   });

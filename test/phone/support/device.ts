@@ -24,7 +24,8 @@ export class Device {
   readonly pushToken = `ExponentPushToken[${randomUUID()}]`;
   readonly pushPermission = createPermission();
   readonly locationPermission = createPermission();
-  readonly requestUrls: string[] = [];
+  /** Such as `GET /api/me`. */
+  readonly requestLines: string[] = [];
   readonly sharedFiles: DeviceFile[] = [];
   /** Carries the operating system's events to the running app. */
   readonly events = new EventEmitter().setMaxListeners(0);

@@ -6,7 +6,26 @@ import { mockLinks } from './mocks/links';
 import { mockNetwork } from './mocks/network';
 import { mockLocation, mockNotifications } from './mocks/permissions';
 import { mockStorage } from './mocks/storage';
+import { mockSystemEvents } from './mocks/system-events';
 import { mockViews } from './mocks/views';
+
+/** Loaded once: the test renderer keeps its first instance of React, and the rest are large and hold no app state. */
+const RETAINED_PACKAGES = [
+  'react',
+  'react-native-safe-area-context',
+  '@react-navigation/native',
+  '@react-navigation/native-stack',
+  '@react-navigation/bottom-tabs',
+  '@shopify/flash-list',
+  '@tanstack/react-form',
+  'zod',
+];
+
+mockViews();
+for (const packageName of RETAINED_PACKAGES) {
+  const packageExports: unknown = require(packageName); // eslint-disable-line @typescript-eslint/no-require-imports
+  jest.doMock(packageName, () => packageExports);
+}
 
 const timers = new Set<ReturnType<typeof setTimeout>>();
 const { setTimeout: startTimer } = globalThis;
@@ -29,8 +48,6 @@ export async function launchApp(device: Device, launchUrl: string | null = null)
   await quitApp();
   device.events.removeAllListeners();
   jest.resetModules();
-  // The test renderer keeps the instance of React that it first loaded.
-  jest.doMock('react', () => React);
 
   mockNetwork(device);
   mockStorage(device);
@@ -38,7 +55,7 @@ export async function launchApp(device: Device, launchUrl: string | null = null)
   mockNotifications(device);
   mockLocation(device);
   mockLinks(device, launchUrl);
-  mockViews(device);
+  mockSystemEvents(device);
 
   const { App } = jest.requireActual('../../../app/src/shell/app');
   // The app loads this lazily, where compiling it would count against the timeout of a `findBy` query.

@@ -1,4 +1,6 @@
+import { authApi } from '@dental-shifts/domain/auth/api';
 import { configure, fireEventAsync, screen } from '@testing-library/react-native';
+import type { Account } from '../../../dev/fixtures/accounts';
 import { backend, server } from './backend';
 import type { Device } from './device';
 import { launchApp } from './launch-app';
@@ -36,11 +38,17 @@ export async function signOut() {
   await findHeading('Dental Shifts');
 }
 
-/** Launches the app and signs in a new provider, as far as the Marketplace. */
-export async function launchAsProvider(device: Device, options?: { staySignedIn: boolean }) {
+/** Launches the app with the session that an earlier sign-in would have stored. */
+export async function launchSignedIn(device: Device, account: Account, launchUrl?: string) {
+  const user = await account.call(authApi.getCurrentUser, {});
+  device.secureStore.set('session', JSON.stringify({ token: account.token, user, isPersistent: true }));
+  await launchApp(device, launchUrl);
+  await screen.findAllByRole('heading');
+}
+
+/** Launches the app as a new provider, at the Marketplace or at `path`. */
+export async function launchAsProvider(device: Device, path?: string) {
   const provider = await server.createProvider();
-  await launchApp(device);
-  await submitSignIn(provider, options);
-  await findHeading('Marketplace');
+  await launchSignedIn(device, provider, path && `dentalshifts://${path}`);
   return provider;
 }

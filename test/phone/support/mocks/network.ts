@@ -33,7 +33,7 @@ function createFetchModule(device: Device) {
 
     async start(url: string, { method, headers }: RequestInit, body: Uint8Array<ArrayBuffer> | null) {
       if (!device.isOnline) throw new Error('the device is offline');
-      device.requestUrls.push(url);
+      device.requestLines.push(`${method} ${url.replace(APP_ORIGIN, '')}`);
       this.response.nodeResponse = await backend.fetch(toLoopbackUrl(url), { method, headers, body });
       if (this.isCancelled) throw new Error('the request was cancelled');
     }
