@@ -1,7 +1,7 @@
 import { listDates } from '@dental-shifts/domain/local-date';
 import { expect } from '@playwright/test';
 import { applyToShift, bookShift, postSeries, postShift } from '../../dev/fixtures/shifts';
-import { getDateCheckbox, getShiftCards } from './support/booking-locators';
+import { getShiftCards } from './support/booking-locators';
 import { test } from './support/booking-test';
 import { getButton, getToast } from './support/locators';
 
@@ -32,11 +32,11 @@ test('a long Marketplace keeps its scroll position and few rows under an open sh
   await Promise.all(listDates('2027-03-02', '2027-05-20').map((date) => postShift(office, date)));
   const page = await openApp(provider);
   const mountedRows = page.getByText(/^Arrive 7:45 AM/);
-  const card = getShiftCards(page, 'Monday, May 3');
+  const card = getShiftCards(page, 'Thursday, May 20');
   await getShiftCards(page).first().hover();
   await expect(async () => {
-    await page.mouse.wheel(0, 500);
-    await expect(card).toBeAttached({ timeout: 1 });
+    await page.mouse.wheel(0, 5000);
+    expect(await card.count()).toBe(1);
   }).toPass({ intervals: [50] });
   await card.click({ trial: true });
   const initialBox = await card.boundingBox();
@@ -52,17 +52,21 @@ test('a long Marketplace keeps its scroll position and few rows under an open sh
   expect(await mountedRows.count()).toBeLessThan(MAX_MOUNTED_ROW_COUNT);
 });
 
-test('My Schedule shows a series as one card, which leads to each date', async ({ office, provider, openApp }) => {
+test('a series is one card in My Schedule, from which a weekday can be withdrawn', async ({
+  office,
+  provider,
+  openApp,
+}) => {
   const shiftIds = await postSeries(office, listDates('2027-03-08', '2027-03-31'));
   await Promise.all(shiftIds.map((shiftId) => applyToShift(provider, shiftId)));
   const page = await openApp(provider, '/schedule');
   await expect(getShiftCards(page)).toHaveText([/23 more dates/]);
 
   await getShiftCards(page).click();
-  await getButton(page, /^Tuesday, March 9 /).click();
   await getButton(page, 'Withdraw').click();
-  await expect(getToast(page)).toHaveText('Application withdrawn');
+  await page.getByRole('checkbox', { name: 'Tue', exact: true }).click();
+  await getButton(page, 'Withdraw from 4 dates').click();
   await getButton(page, 'Back').click();
 
-  await expect(getDateCheckbox(page, 'Tuesday, March 9')).toBeVisible();
+  await expect(getShiftCards(page)).toHaveText([/19 more dates/]);
 });

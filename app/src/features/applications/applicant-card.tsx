@@ -8,7 +8,7 @@ import { useAppNavigation } from '../../core/navigation';
 import { useCommand } from '../../core/use-command';
 import { Button } from '../../ui/button';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
-import { Card, Row } from '../../ui/layout';
+import { Card, Row, Stack } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Hint, Text } from '../../ui/text';
 import { useDisclosure } from '../../ui/use-disclosure';
@@ -29,15 +29,16 @@ export function ApplicantCard({ shift, applicant }: { shift: OfficeShift; applic
   return (
     <Card role="group" aria-label={provider.fullName}>
       <ProviderLink provider={provider} branchId={shift.branchId} />
-      <Row gap={0} align="baseline" isWrapping style={{ columnGap: 8 }}>
-        <Text>
-          {isCounter ? 'Counter' : 'Posted terms'}: <Text isStrong>{formatOffer(terms)}</Text>
-        </Text>
+      <Stack gap={0}>
+        <Row gap={0} isWrapping style={{ columnGap: 4 }}>
+          <Text>{isCounter ? 'Counter:' : 'Posted terms:'}</Text>
+          <Text isStrong>{formatOffer(terms)}</Text>
+        </Row>
         <Hint>
           {formatDayTotal(terms)}
           {isCounter && ` · ${describeTotalChange(shift.terms, terms)}`}
         </Hint>
-      </Row>
+      </Stack>
       {hasLapsed && (
         <Notice tone="warning">They applied before the arrival time, which has passed. Ask them to apply again.</Notice>
       )}

@@ -61,12 +61,12 @@ export function CounterSheet({ shift, onClose }: { shift: ProviderShiftDetail; o
       <Hint>
         Posted: {formatOffer(posted)} ({formatDayTotal(posted)})
       </Hint>
-      <FieldRow form={form} names={['rateCents', 'startTime', 'endTime']}>
-        <RateField form={form} name="rateCents" label="Hourly rate" />
+      <RateField form={form} name="rateCents" label="Hourly rate" />
+      <RateRangeHint branchId={shift.branchId} role={shift.role} />
+      <FieldRow form={form} names={['startTime', 'endTime']}>
         <TimeField form={form} name="startTime" label="Start" />
         <TimeField form={form} name="endTime" label="End" anchor={anchorToStart('after', startTime)} />
       </FieldRow>
-      <RateRangeHint branchId={shift.branchId} role={shift.role} />
       <CounterSummary posted={posted} counter={createCounterSchema(posted, startTime).safeParse(form.values).data} />
     </Sheet>
   );

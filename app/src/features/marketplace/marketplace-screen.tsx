@@ -5,7 +5,6 @@ import { providersApi } from '@dental-shifts/domain/providers/api';
 import { ROLE_LABELS, type Role } from '@dental-shifts/domain/roles';
 import { useState, type ReactNode } from 'react';
 import { useApiQuery, usePagedQuery } from '../../core/queries';
-import { Badge } from '../../ui/badge';
 import { Chip, toOptions } from '../../ui/chip';
 import { Row } from '../../ui/layout';
 import { MenuChip } from '../../ui/menu-chip';
@@ -39,8 +38,7 @@ function renderListing(listing: Listing, previous: Listing | undefined): ReactNo
   return (
     <>
       {(!previous || getSectionTitle(previous) !== sectionTitle) && <SectionTitle>{sectionTitle}</SectionTitle>}
-      <ProviderShiftCard shift={listing}>
-        {listing.isNegotiable && !listing.hasClash && <Badge label="Negotiable" />}
+      <ProviderShiftCard shift={listing} showsDistance>
         <LaterDatesBadge count={listing.laterDateCount} />
       </ProviderShiftCard>
     </>

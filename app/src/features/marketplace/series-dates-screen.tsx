@@ -91,7 +91,7 @@ export function SeriesDatesScreen({ route }: ScreenProps<'Series'>): ReactNode {
     }
     return (
       <>
-        {appliedShifts.length > 0 && <AppliedDates shifts={appliedShifts} />}
+        {appliedShifts.length > 0 && <AppliedDates shifts={appliedShifts} reportBatch={reportBatch} />}
         {appliedShifts.length > 0 && dates.length > 0 && <SectionTitle>Other open dates</SectionTitle>}
         {dates.length > 0 && (
           <DateChecklist

@@ -1,32 +1,45 @@
+import { formatDate } from '@dental-shifts/domain/local-date';
 import { marketplaceApi, type ProviderShiftDetail } from '@dental-shifts/domain/marketplace/api';
 import { ROLE_LABELS } from '@dental-shifts/domain/roles';
 import type { ReactNode } from 'react';
 import type { ScreenProps } from '../../core/navigation';
 import { useApiQuery } from '../../core/queries';
-import { Badge } from '../../ui/badge';
+import { Row, Stack } from '../../ui/layout';
 import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
+import { Heading, Text } from '../../ui/text';
 import { BookingPanel } from '../bookings/booking-panel';
 import { SyncFailedNotice } from '../calendar/sync-failed-notice';
 import { useSearchOrigin } from '../distance/use-search-origin';
 import { ModerationMenu } from '../moderation/moderation-menu';
+import { formatShiftHours } from '../shift-cards/format-shift-hours';
 import { NotesCard } from '../shift-cards/notes-card';
 import { SeriesLink } from '../shift-cards/series-link';
 import { ProviderShiftBadges } from '../shift-cards/shift-badges';
-import { ShiftHeading } from '../shift-cards/shift-heading';
 import { TermsCard } from '../shift-cards/terms-card';
 import { OfficeCard } from './office-card';
 import { ShiftActions } from './shift-actions';
 import { StandingNotice } from './standing-notice';
 
+function ShiftHeading({ shift }: { shift: ProviderShiftDetail }): ReactNode {
+  return (
+    <Stack gap={0}>
+      <Row gap={4} isWrapping style={{ marginBottom: 8 }}>
+        <ProviderShiftBadges shift={shift} />
+      </Row>
+      <Heading variant="title">{formatDate(shift.localDate, 'long')}</Heading>
+      <Text variant="subheading" color="muted" style={{ fontWeight: '500' }}>
+        {formatShiftHours(shift)}
+      </Text>
+    </Stack>
+  );
+}
+
 function ShiftDetails({ shift }: { shift: ProviderShiftDetail }): ReactNode {
   const { seriesId, bookingId, branch } = shift;
   return (
     <>
-      <ShiftHeading shift={shift}>
-        <ProviderShiftBadges shift={shift} />
-        {shift.status === 'open' && shift.isNegotiable && <Badge tone="accent" label="Negotiable" />}
-      </ShiftHeading>
+      <ShiftHeading shift={shift} />
       {bookingId ? <SyncFailedNotice bookingId={bookingId} /> : <StandingNotice shift={shift} />}
       {bookingId ? <BookingPanel bookingId={bookingId} counterpartName={shift.officeName} /> : null}
       {!bookingId && <SeriesLink seriesId={seriesId} detail="Apply to several dates at once" />}

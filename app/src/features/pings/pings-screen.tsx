@@ -29,14 +29,14 @@ function PingCard({ ping }: { ping: Ping }): ReactNode {
       <Row gap={12} align="flex-start">
         <DateTile shift={shift} />
         <Stack gap={0} isFlexible>
-          <Row isSpread>
-            <Text variant="subheading">{providerName}</Text>
-            <Badge {...getResponseBadge(ping)} />
-          </Row>
+          <Text variant="subheading">{providerName}</Text>
           <Hint>
             {ROLE_LABELS[shift.role]} · {formatDate(shift.localDate, 'short')} · {shift.branchName}
           </Hint>
-          <Hint>Sent: {formatInstant(sentAt)}</Hint>
+          <Row isWrapping style={{ marginTop: 8 }}>
+            <Badge {...getResponseBadge(ping)} />
+            <Hint variant="caption">Sent: {formatInstant(sentAt)}</Hint>
+          </Row>
         </Stack>
       </Row>
       <Row>

@@ -29,7 +29,7 @@ export function UpcomingSection({ list, title, emptyText }: UpcomingSectionProps
   function renderShift(shift: ProviderShift): ReactNode {
     const laterDateCount = listLaterShifts(shift).length;
     return (
-      <ProviderShiftCard key={shift.id} shift={shift} showsDate opensSeries={laterDateCount > 0}>
+      <ProviderShiftCard key={shift.id} shift={shift} opensSeries={laterDateCount > 0}>
         <LaterDatesBadge count={laterDateCount} isLowerBound={query.hasNextPage} />
       </ProviderShiftCard>
     );

@@ -5,7 +5,7 @@ import { formatDate } from '@dental-shifts/domain/local-date';
 import type { ProviderShift } from '@dental-shifts/domain/marketplace/api';
 import { formatMoney } from '@dental-shifts/domain/money';
 import { ROLE_LABELS } from '@dental-shifts/domain/roles';
-import { PAYROLL_LABELS, formatWorkplace } from '@dental-shifts/domain/shifts/shift-summary';
+import { PAYROLL_LABELS } from '@dental-shifts/domain/shifts/shift-summary';
 import { calculateTotalCents } from '@dental-shifts/domain/shifts/terms';
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../core/navigation';
@@ -24,8 +24,8 @@ interface ProviderShiftCardProps {
   onOpen?: () => void;
   /** The card represents several dates, so it opens their series. */
   opensSeries?: boolean;
-  /** For a list without date headings, because the tile names no month. */
-  showsDate?: boolean;
+  /** Shows the distance in place of the month and day, for a list that has date headings. */
+  showsDistance?: boolean;
   /** More badges. */
   children?: ReactNode;
 }
@@ -34,7 +34,7 @@ export function ProviderShiftCard({
   shift,
   onOpen,
   opensSeries,
-  showsDate,
+  showsDistance,
   children,
 }: ProviderShiftCardProps): ReactNode {
   const navigation = useAppNavigation();
@@ -55,14 +55,18 @@ export function ProviderShiftCard({
             <HourlyRate rateCents={shift.terms.rateCents} />
           </Row>
           <Row align="flex-start" isSpread>
-            <Text variant="small" numberOfLines={2}>
-              {formatWorkplace(shift)}
-            </Text>
+            <Row gap={0} isWrapping isFlexible>
+              <Text variant="small" numberOfLines={1}>{`${shift.officeName} ·\u00a0`}</Text>
+              <Text variant="small" numberOfLines={1}>
+                {shift.branchName}
+              </Text>
+            </Row>
             <Hint style={{ flexShrink: 0 }}>{formatMoney(calculateTotalCents(shift.terms))}</Hint>
           </Row>
           <Hint>
-            {showsDate && `${formatDate(shift.localDate, 'short')} · `}
-            Arrive {formatTime(shift.terms.arrivalTime)} · {formatMiles(shift.distanceMiles)}
+            {!showsDistance && `${formatDate(shift.localDate, 'short')} · `}
+            Arrive {formatTime(shift.terms.arrivalTime)}
+            {showsDistance && ` · ${formatMiles(shift.distanceMiles)}`}
           </Hint>
         </Stack>
       </Row>

@@ -1,4 +1,5 @@
 import { isActiveApplication } from '@dental-shifts/domain/applications/application-status';
+import { listApplicationActions } from '@dental-shifts/domain/marketplace/actions';
 import type { ProviderShift } from '@dental-shifts/domain/marketplace/api';
 import { formatRate } from '@dental-shifts/domain/money';
 import { formatCount } from '@dental-shifts/domain/plural';
@@ -48,10 +49,12 @@ function ApplicationBadge({ application }: Pick<ProviderShift, 'application'>): 
 
 /** Where a provider stands with a shift. */
 export function ProviderShiftBadges({ shift }: { shift: ProviderShift }): ReactNode {
+  const canApply = listApplicationActions(shift).includes('apply') && !shift.hasClash;
   return (
     <>
       <ShiftStatusBadge shift={shift} isParty={shift.bookingId !== null} />
       {shift.status === 'open' && <ApplicationBadge application={shift.application} />}
+      {canApply && shift.isNegotiable && <Badge tone="accent" label="Negotiable" />}
       {shift.hasClash && <Badge tone="danger" icon="alert" label="Clashes with a booking" />}
     </>
   );

@@ -7,7 +7,7 @@ import { useApiQuery } from '../../core/queries';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/layout';
 import { ListScreen } from '../../ui/screen';
-import { useIsSplit } from '../../ui/theme';
+import { useIsSplit, useIsWide } from '../../ui/theme';
 import { BellButton } from '../notifications/bell-button';
 import { BranchSwitcher, useSelectedBranch } from '../offices/branch-switcher';
 import { DashboardLists } from './dashboard-lists';
@@ -29,19 +29,20 @@ function describeToday(openTodayCount: number): string {
 export function DashboardScreen(): ReactNode {
   const navigation = useAppNavigation();
   const initialShiftId = useRoute<RouteProp<TabParams, 'Dashboard'>>().params?.shiftId;
+  const isWide = useIsWide();
   const isSplit = useIsSplit();
   const { office, branch } = useSelectedBranch();
   const counts = useApiQuery(shiftsApi.countOfficeShifts, { branchId: branch?.id }).data;
 
   const actions = (
-    <Row gap={12}>
+    <Row gap={12} isSpread>
       <BranchSwitcher allowsAll />
       {isSplit && <BellButton />}
       <Button
         icon="plus"
         label="Post a shift"
         onPress={() => navigation.navigate('PostShift')}
-        style={{ flexGrow: 1 }}
+        style={!isWide && { flexGrow: 1 }}
       />
     </Row>
   );

@@ -1,40 +1,28 @@
 import { officesApi, type Branch } from '@dental-shifts/domain/offices/api';
 import { shiftsApi } from '@dental-shifts/domain/shifts/api';
-import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useAppNavigation, type ScreenProps } from '../../core/navigation';
 import { useApiQuery } from '../../core/queries';
 import { showToast } from '../../core/toasts';
 import { useCommand } from '../../core/use-command';
 import { DatesField } from '../../ui/form/choice-fields';
 import { LoadedScreen } from '../../ui/form/form-screen';
-import { useSchemaForm, type Form } from '../../ui/form/use-schema-form';
+import { useSchemaForm } from '../../ui/form/use-schema-form';
 import { selectBranch, useSelectedBranch } from '../offices/branch-switcher';
 import { PostingForm } from './posting-form';
 import { createPostingSchema, getStartingText, toPostingText, type PostingValues } from './posting-values';
 import { RepeatDatesButton } from './repeat-dates-button';
+import { useLastPostingPrefill } from './use-last-posting-prefill';
 
 const TITLE = 'Post a shift';
 
-/** When the role or the branch changes, fills the fields that the user has not changed from its last posting. */
-function useLastPostingPrefill(form: Form<PostingValues>, initialValues: PostingValues): void {
-  const { branchId, role } = form.values;
-  const lastPostings = useApiQuery(shiftsApi.listLastPostings, { branchId }).data;
-  const prefilled = useRef(initialValues);
-
-  const prefillForm = useEffectEvent(() => {
-    const previous = prefilled.current;
-    if (!lastPostings || (previous.branchId === branchId && previous.role === role)) return;
-    const text = getStartingText(lastPostings, role);
-    const untouchedNames = (Object.keys(text) as (keyof typeof text)[]).filter(
-      (name) => form.values[name] === previous[name],
-    );
-    form.setValues(Object.fromEntries(untouchedNames.map((name) => [name, text[name]])));
-    prefilled.current = { ...previous, ...text, branchId };
-  });
-  useEffect(() => prefillForm(), [lastPostings, branchId, role]);
+interface PostFormProps {
+  branches: Branch[];
+  initialValues: PostingValues;
+  isCopy?: boolean;
 }
 
-function PostForm({ branches, initialValues }: { branches: Branch[]; initialValues: PostingValues }): ReactNode {
+function PostForm({ branches, initialValues, isCopy = false }: PostFormProps): ReactNode {
   const navigation = useAppNavigation();
   const { branch: shownBranch } = useSelectedBranch();
   const post = useCommand(shiftsApi.postShifts, {
@@ -45,7 +33,7 @@ function PostForm({ branches, initialValues }: { branches: Branch[]; initialValu
     },
   });
   const form = useSchemaForm({ defaultValues: initialValues, schema: createPostingSchema, onSubmit: post.submit });
-  useLastPostingPrefill(form, initialValues);
+  useLastPostingPrefill(form, initialValues, isCopy);
   const { dates } = form.values;
   return (
     <PostingForm
@@ -93,7 +81,9 @@ function PostFromCopy({
       {({ posting, branchId, localDate, status }) => {
         const { id, today } = branches.find((candidate) => candidate.id === branchId) ?? branch;
         const dates = localDate >= today && ['filled', 'cancelled', 'deleted'].includes(status) ? [localDate] : [];
-        return <PostForm branches={branches} initialValues={{ ...toPostingText(posting), branchId: id, dates }} />;
+        return (
+          <PostForm branches={branches} initialValues={{ ...toPostingText(posting), branchId: id, dates }} isCopy />
+        );
       }}
     </LoadedScreen>
   );

@@ -10,7 +10,7 @@ import { Row } from '../../ui/layout';
 import { MonthCalendar, type DayAppearance } from '../../ui/month-calendar';
 import { Notice } from '../../ui/notice';
 import { Sheet } from '../../ui/sheet';
-import { SectionTitle } from '../../ui/text';
+import { Hint, SectionTitle } from '../../ui/text';
 import { useDisclosure } from '../../ui/use-disclosure';
 
 const WEEK_COUNTS = [2, 4, 8, 12];
@@ -56,6 +56,7 @@ function RepeatSheet({ today, dates, onChange, onClose }: RepeatDatesProps & { o
 
   return (
     <Sheet title="Repeat weekly" onClose={onClose} footer={renderFooter()}>
+      {dates.length === 0 && <Hint>To start later, pick the first date on the form.</Hint>}
       <SectionTitle>{`From ${formatDate(firstDate, 'long')}, every`}</SectionTitle>
       <OptionGrid
         label="Weekdays"

@@ -3,13 +3,10 @@ import { formatCount } from '@dental-shifts/domain/plural';
 import type { OfficeShift } from '@dental-shifts/domain/shifts/api';
 import type { ReactNode } from 'react';
 import { useCommand } from '../../core/use-command';
-import { Button } from '../../ui/button';
-import { Row } from '../../ui/layout';
-import { SectionTitle } from '../../ui/text';
 import { useDisclosure } from '../../ui/use-disclosure';
 import type { ChecklistDate } from '../shift-cards/date-checklist';
-import { DateList } from '../shift-cards/date-list';
 import { DateSelectionSheet } from '../shift-cards/date-selection-sheet';
+import { DatesSection } from '../shift-cards/dates-section';
 import { useBatchReport } from '../shift-cards/use-batch-report';
 import { LATE_CANCELLATION_MESSAGE } from './cancel-shift-button';
 
@@ -28,13 +25,12 @@ export function SeriesDates({ shifts }: { shifts: OfficeShift[] }): ReactNode {
   const cancellation = useCommand(bookingsApi.cancelShifts, { onSuccess: sheet.close });
   const dates = shifts.map(toSeriesDate);
   return (
-    <>
-      <Row isSpread style={{ marginVertical: -8 }}>
-        <SectionTitle>All dates</SectionTitle>
-        <Button variant="link" isCompact label="Cancel dates" command={cancellation} onPress={sheet.open} />
-      </Row>
+    <DatesSection
+      title="All dates"
+      action={{ label: 'Cancel dates', command: cancellation, onPress: sheet.open }}
+      dates={dates}
+    >
       {reportCard}
-      <DateList dates={dates} />
       {sheet.isOpen && (
         <DateSelectionSheet
           title="Cancel dates"
@@ -47,6 +43,6 @@ export function SeriesDates({ shifts }: { shifts: OfficeShift[] }): ReactNode {
           onClose={sheet.close}
         />
       )}
-    </>
+    </DatesSection>
   );
 }

@@ -78,7 +78,7 @@ export function FieldError({ id, error }: { id: string; error: string | undefine
 export function FieldFrame({ label, hint, style, field: { error, messageId }, children }: FieldFrameProps): ReactNode {
   const isInRow = use(IsInFieldRowContext);
   return (
-    <Stack gap={4} style={[isInRow && { flexGrow: 1, flexBasis: 112 }, style]}>
+    <Stack gap={4} style={[isInRow && { flexGrow: 1, flexBasis: 100 }, style]}>
       <Text variant="small" isStrong aria-hidden>
         {label}
       </Text>

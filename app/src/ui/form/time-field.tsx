@@ -94,6 +94,7 @@ export function TimeField<Values>({ anchor, ...props }: TextFieldProps<Values> &
         keyboardType="numbers-and-punctuation"
         autoCorrect={false}
         selectTextOnFocus
+        style={styles.field}
         accessory={pickerButton}
         formatText={(text) => timeInput.transform(formatTime).safeParse(text).data}
         {...props}
@@ -111,5 +112,7 @@ export function TimeField<Values>({ anchor, ...props }: TextFieldProps<Values> &
 }
 
 const styles = StyleSheet.create({
-  pickerButton: { width: 26, alignSelf: 'stretch', justifyContent: 'center', paddingLeft: 2 },
+  // Fits "10:30 AM", and three fields side by side on a screen of 375 points.
+  field: { minWidth: 109 },
+  pickerButton: { width: 24, alignSelf: 'stretch', justifyContent: 'center', paddingLeft: 2 },
 });
