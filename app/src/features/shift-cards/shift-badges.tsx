@@ -9,10 +9,10 @@ import { Badge, type BadgeProps } from '../../ui/badge';
 
 const STATUS_BADGES: Record<Exclude<ShiftStatus, 'open'>, BadgeProps> = {
   filled: { label: 'Confirmed', tone: 'accent', icon: 'check' },
-  completed: { label: 'Completed', icon: 'check' },
+  completed: { label: 'Completed', tone: 'accent', icon: 'check' },
   cancelled: { label: 'Cancelled', tone: 'danger' },
-  expired: { label: 'Expired' },
-  deleted: { label: 'Removed' },
+  expired: { label: 'Expired', tone: 'warning' },
+  deleted: { label: 'Removed', tone: 'warning' },
 };
 
 /** `isParty` is false for a provider who does not hold the shift's booking. */
@@ -24,7 +24,7 @@ export function ShiftStatusBadge({
   isParty?: boolean;
 }): ReactNode {
   if (status === 'open') return isShortNotice && <Badge tone="warning" icon="zap" label="Short notice" />;
-  if (!isParty && (status === 'filled' || status === 'completed')) return <Badge label="Filled" />;
+  if (!isParty && (status === 'filled' || status === 'completed')) return <Badge tone="warning" label="Filled" />;
   return <Badge {...STATUS_BADGES[status]} />;
 }
 
