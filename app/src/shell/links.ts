@@ -9,6 +9,7 @@ import type { ScreenTable, Tab } from './screen-table';
 
 type AppLinking = LinkingOptions<StackParams>;
 type PathConfig = AppLinking['config'] & { initialRouteName: string };
+type LinkedState = ReturnType<typeof getStateFromPath>;
 
 interface LinkProps {
   linking: AppLinking;
@@ -32,10 +33,13 @@ function createPathConfig(screens: ScreenTable, tabs: Tab[]): PathConfig {
   };
 }
 
-function getDeferredOrHomeState(config: PathConfig): InitialState {
-  const deferredPath = getDeferredPath();
-  const deferredState = deferredPath ? getStateFromPath(deferredPath, config) : undefined;
-  return deferredState ?? { routes: [{ name: config.initialRouteName }] };
+/** A screen whose path starts with a tab's, such as `/settings/delegates`, opens over that tab. */
+function parsePath(path: string, config: PathConfig, tabs: Tab[]): LinkedState {
+  const state = getStateFromPath(path, config);
+  const parentTab = tabs.find((tab) => path.replace(/^\//, '').startsWith(`${tab.path}/`));
+  if (!state || !parentTab) return state;
+  const tabsRoute = { name: 'Tabs', state: { routes: [{ name: parentTab.name }] } };
+  return { ...state, routes: [tabsRoute, ...state.routes.slice(1)] };
 }
 
 /**
@@ -48,6 +52,7 @@ export function createLinkProps(screens: ScreenTable, tabs: Tab[]): LinkProps {
   const receivesNewLinks = isFirstNavigator || Platform.OS !== 'web';
   const config = createPathConfig(screens, tabs);
   const isSetUp = tabs.length > 0;
+  const homeState = { routes: [{ name: config.initialRouteName }] };
 
   const linking: AppLinking = {
     prefixes: [`${APP_SCHEME}://`, environment.apiUrl],
@@ -55,15 +60,19 @@ export function createLinkProps(screens: ScreenTable, tabs: Tab[]): LinkProps {
     getInitialURL: () => (isFirstNavigator ? Linking.getInitialURL() : null),
     filter: (url) => !consentBrowser.isAwaitingLink?.(url),
     getStateFromPath(path) {
-      const state = getStateFromPath(path, config);
-      if (state || isSetUp || !receivesNewLinks) return state;
+      const state = parsePath(path, config, tabs);
+      if (state) return state;
+      if (isSetUp || !receivesNewLinks) return homeState;
       deferPath(path);
-      return screens.SignIn && SIGN_IN_STATE;
+      return screens.SignIn ? SIGN_IN_STATE : homeState;
     },
   };
+
+  const deferredPath = isSetUp ? getDeferredPath() : null;
+  const deferredState = deferredPath ? parsePath(deferredPath, config, tabs) : undefined;
   return {
     linking,
-    initialState: isFirstNavigator ? undefined : getDeferredOrHomeState(config),
+    initialState: isFirstNavigator ? undefined : (deferredState ?? homeState),
     // React can discard a render, so the links count as opened only once the navigator has mounted.
     onReady() {
       hasMountedNavigator = true;

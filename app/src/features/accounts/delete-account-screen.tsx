@@ -22,13 +22,17 @@ function listConsequences(
   const bookings = formatCount(bookingCount, 'future booking');
   const consequencesByKind: Record<UserKind, string[]> = {
     provider: [
-      `We withdraw your applications, cancel your ${bookings} and tell the offices.`,
+      bookingCount > 0
+        ? `We withdraw your applications, cancel your ${bookings} and tell the offices.`
+        : 'We withdraw your applications. You have no future bookings.',
       'Your past shifts will read “Former professional”.',
       'Gift cards that have not been sent yet are lost.',
     ],
     officeOwner: [
       "The office closes, and its delegates' accounts end too.",
-      `We cancel ${formatCount(openShiftCount, 'open shift')} and ${bookings}, and tell the professionals.`,
+      openShiftCount + bookingCount > 0
+        ? `We cancel ${formatCount(openShiftCount, 'open shift')} and ${bookings}, and tell the professionals.`
+        : 'You have no future shifts to cancel.',
     ],
     delegate: ['The shifts that you posted stay with the office.'],
     staff: [],

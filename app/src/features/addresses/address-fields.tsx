@@ -2,7 +2,7 @@ import { zipSchema, type Address } from '@dental-shifts/domain/address';
 import type { OutputOf } from '@dental-shifts/domain/endpoint';
 import { officesApi } from '@dental-shifts/domain/offices/api';
 import { STATE_NAMES } from '@dental-shifts/domain/us-states';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { useApiQuery } from '../../core/queries';
 import { toOptions } from '../../ui/chip';
 import { SelectField } from '../../ui/form/choice-fields';
@@ -23,11 +23,17 @@ export function useZipArea(zip: string): OutputOf<typeof officesApi.lookUpZip>['
   return useApiQuery(officesApi.lookUpZip, { zip }, { isEnabled, changesRarely: true }).data?.area;
 }
 
-/** Fills the city and the state from the ZIP, where they are empty. */
+/** Fills the city and the state from the ZIP, unless the user has entered others. */
 function useAreaPrefill(form: Form<Address>): void {
   const area = useZipArea(form.values.zip);
+  const previousArea = useRef(area);
   const prefillArea = useEffectEvent(() => {
-    if (area) form.setValues({ city: form.values.city || area.city, state: form.values.state || area.state });
+    if (!area) return;
+    for (const name of ['city', 'state'] as const) {
+      const value = form.values[name];
+      if (value === '' || value === previousArea.current?.[name]) form.setValues({ [name]: area[name] });
+    }
+    previousArea.current = area;
   });
   useEffect(() => prefillArea(), [area]);
 }

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useColorScheme } from 'react-native';
 import { IconCircle } from '../../ui/avatar';
 import type { IconName } from '../../ui/icon';
 import { Card, Row, Stack } from '../../ui/layout';
 import { Hint, Text } from '../../ui/text';
-import { useColors } from '../../ui/theme';
+import { useColors, type ColorName } from '../../ui/theme';
 import { ToothMark } from './tooth-mark';
 
 const HEADLINE = 'A sick call at 6:10.\nCovered by 7:45.';
@@ -15,6 +15,14 @@ const BENEFITS: { icon: IconName; title: string; detail: string }[] = [
   { icon: 'trend', title: 'Your rate, your hours', detail: 'Apply as posted, or send a counter.' },
   { icon: 'shield', title: 'Private messaging', detail: 'Your contact details stay hidden.' },
 ];
+
+/** A large area of the dark theme's bright accent would glare. */
+function useBrandColors(): { foreground: ColorName; backgroundColor: string } {
+  const colors = useColors();
+  return useColorScheme() === 'dark'
+    ? { foreground: 'text', backgroundColor: colors.accentTint }
+    : { foreground: 'onAccent', backgroundColor: colors.accent };
+}
 
 function BenefitsCard(): ReactNode {
   return (
@@ -34,37 +42,34 @@ function BenefitsCard(): ReactNode {
 
 /** Introduces the app at the top of a narrow Welcome screen. */
 export function BrandCard(): ReactNode {
-  const { accent } = useColors();
+  const { foreground, backgroundColor } = useBrandColors();
   return (
-    <Card gap={8} style={{ padding: 24, backgroundColor: accent, borderColor: accent }}>
-      <ToothMark />
-      <Text variant="title" color="onAccent">
+    <Card gap={8} style={{ padding: 24, backgroundColor, borderColor: backgroundColor }}>
+      <ToothMark color={foreground} />
+      <Text variant="title" color={foreground}>
         {HEADLINE}
       </Text>
-      <Text color="onAccent">{SUMMARY}</Text>
+      <Text color={foreground}>{SUMMARY}</Text>
     </Card>
   );
 }
 
 /** Introduces the app beside the screens of a wide window. */
 export function BrandPanel(): ReactNode {
+  const { foreground, backgroundColor } = useBrandColors();
   return (
-    <ScrollView
-      role="complementary"
-      style={[styles.panel, { backgroundColor: useColors().accent }]}
-      contentContainerStyle={styles.content}
-    >
+    <ScrollView role="complementary" style={[styles.panel, { backgroundColor }]} contentContainerStyle={styles.content}>
       <Row>
-        <ToothMark />
-        <Text variant="heading" color="onAccent">
+        <ToothMark color={foreground} />
+        <Text variant="heading" color={foreground}>
           Dental Shifts
         </Text>
       </Row>
       <Stack gap={16}>
-        <Text variant="title" color="onAccent" style={styles.headline}>
+        <Text variant="title" color={foreground} style={styles.headline}>
           {HEADLINE}
         </Text>
-        <Text variant="subheading" color="onAccent" style={{ fontWeight: '400' }}>
+        <Text variant="subheading" color={foreground} style={{ fontWeight: '400' }}>
           {SUMMARY}
         </Text>
       </Stack>

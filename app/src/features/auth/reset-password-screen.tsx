@@ -10,8 +10,8 @@ import { SubmitButton } from '../../ui/form/submit-button';
 import { EmailField } from '../../ui/form/text-field';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
 import { Screen } from '../../ui/screen';
-import { Text } from '../../ui/text';
 import { SupportLink } from '../support/support-link';
+import { AuthHeading } from './auth-heading';
 import { CodeField, ResendCodeButton } from './code-entry';
 import { NewPasswordField } from './new-password-field';
 import { usePendingChallenge, type PendingChallenge } from './use-pending-challenge';
@@ -35,8 +35,9 @@ function NewPasswordStep({
   });
   return (
     <>
-      <Text variant="title">Enter your code</Text>
-      <Text color="muted">Check {destination}. A new password signs out your other devices.</Text>
+      <AuthHeading title="Enter your code">
+        Check {destination}. A new password signs out your other devices.
+      </AuthHeading>
       <CodeField form={form} name="code" />
       <NewPasswordField form={form} name="password" label="New password" />
       <SubmitButton form={form} label="Set new password" />
@@ -64,7 +65,7 @@ export function ResetPasswordScreen(): ReactNode {
         <NewPasswordStep {...challenge} onEnd={clearChallenge} />
       ) : (
         <>
-          <Text variant="title">Get a reset code</Text>
+          <AuthHeading title="Get a reset code">Enter the email that you sign in with.</AuthHeading>
           <EmailField form={form} name="email" label="Email" />
           {isSmsAvailable && <ChipsField form={form} name="channel" label="Send it to" options={CHANNEL_OPTIONS} />}
           <SubmitButton form={form} label="Send code" />

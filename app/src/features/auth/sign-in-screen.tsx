@@ -9,8 +9,8 @@ import { SubmitButton } from '../../ui/form/submit-button';
 import { EmailField, PasswordField } from '../../ui/form/text-field';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
 import { Screen } from '../../ui/screen';
-import { Text } from '../../ui/text';
 import { SupportLink } from '../support/support-link';
+import { AuthHeading } from './auth-heading';
 
 export function SignInScreen(): ReactNode {
   const navigation = useAppNavigation();
@@ -24,10 +24,10 @@ export function SignInScreen(): ReactNode {
   });
   return (
     <Screen title="Sign in" width="form" headerActions={<SupportLink />}>
-      <Text variant="title">Welcome back</Text>
+      <AuthHeading title="Welcome back">Offices and professionals both sign in here.</AuthHeading>
       <EmailField form={form} name="email" label="Email" />
       <PasswordField form={form} name="password" label="Password" />
-      <SwitchField form={form} name="staySignedIn" label="Stay signed in" hint="Turn this off on a shared computer." />
+      <SwitchField form={form} name="staySignedIn" label="Stay signed in" hint="Turn this off on a shared device." />
       <SubmitButton form={form} label="Sign in" />
       <Button variant="link" label="Forgot your password?" onPress={() => navigation.navigate('ResetPassword')} />
     </Screen>

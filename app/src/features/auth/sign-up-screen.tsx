@@ -10,10 +10,16 @@ import { useSchemaForm } from '../../ui/form/use-schema-form';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { SupportLink } from '../support/support-link';
+import { AuthHeading } from './auth-heading';
 import { CodeField, ResendCodeButton } from './code-entry';
 import { LegalLinks } from './legal-links';
 import { NewPasswordField } from './new-password-field';
 import { usePendingChallenge, type PendingChallenge } from './use-pending-challenge';
+
+const INTRODUCTIONS = {
+  provider: { title: 'Find shifts near you', summary: 'Have a photo of your license or ID ready.' },
+  officeOwner: { title: 'Keep every chair filled', summary: 'Add your practice, then post your first shift.' },
+};
 
 function CodeStep({ challengeId, destination, onEnd }: PendingChallenge & { onEnd: () => Promise<void> }): ReactNode {
   const verify = useCommand(authApi.verifySignUp, {
@@ -26,10 +32,9 @@ function CodeStep({ challengeId, destination, onEnd }: PendingChallenge & { onEn
   });
   return (
     <>
-      <Text variant="title">Check your email</Text>
-      <Text color="muted">
+      <AuthHeading title="Check your email">
         We sent a code to <Text isStrong>{destination}</Text>.
-      </Text>
+      </AuthHeading>
       <CodeField form={form} name="code" />
       <SubmitButton form={form} label="Verify" />
       <ResendCodeButton challengeId={challengeId} onResent={form.reset} />
@@ -40,6 +45,7 @@ function CodeStep({ challengeId, destination, onEnd }: PendingChallenge & { onEn
 
 export function SignUpScreen({ route }: ScreenProps<'SignUp'>): ReactNode {
   const kind = route.params.side === 'office' ? 'officeOwner' : 'provider';
+  const { title, summary } = INTRODUCTIONS[kind];
   const { challenge, saveChallenge, clearChallenge } = usePendingChallenge(`sign-up-${kind}`);
   const signUp = useCommand(authApi.signUp, {
     onSuccess: ({ challengeId }, { email }) => saveChallenge({ challengeId, destination: email }),
@@ -55,7 +61,7 @@ export function SignUpScreen({ route }: ScreenProps<'SignUp'>): ReactNode {
         <CodeStep {...challenge} onEnd={clearChallenge} />
       ) : (
         <>
-          <Text variant="title">{kind === 'provider' ? 'Find shifts near you' : 'Keep every chair filled'}</Text>
+          <AuthHeading title={title}>{summary}</AuthHeading>
           <EmailField form={form} name="email" label="Email" />
           <NewPasswordField form={form} name="password" label="Password" />
           <SubmitButton form={form} label="Create account" />

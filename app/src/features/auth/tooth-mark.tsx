@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
-import { useColors } from '../../ui/theme';
+import { useColors, type ColorName } from '../../ui/theme';
 
-export function ToothMark(): ReactNode {
+export function ToothMark({ color }: { color: ColorName }): ReactNode {
   return (
     <Svg
       aria-hidden
@@ -10,7 +10,7 @@ export function ToothMark(): ReactNode {
       height={52}
       viewBox="26 24 52 52"
       fill="none"
-      stroke={useColors().onAccent}
+      stroke={useColors()[color]}
       strokeWidth={3}
       strokeLinecap="round"
       strokeLinejoin="round"

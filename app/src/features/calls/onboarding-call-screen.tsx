@@ -7,7 +7,7 @@ import { useAppNavigation } from '../../core/navigation';
 import { useApiQuery } from '../../core/queries';
 import { useCommand } from '../../core/use-command';
 import { Button } from '../../ui/button';
-import { ChipsField } from '../../ui/form/choice-fields';
+import { ChipsField, SelectField } from '../../ui/form/choice-fields';
 import { FormScreen, LoadedScreen } from '../../ui/form/form-screen';
 import { TextField } from '../../ui/form/text-field';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
@@ -54,11 +54,12 @@ function CallForm({ bookedSlot, freeSlots }: OutputOf<typeof callsApi.getCallSch
       {bookedSlot ? <BookedCallNotice slot={bookedSlot} /> : null}
       <Text color="muted">We call you for up to {CALL_MINUTES} minutes and show you around.</Text>
       {dates.length === 0 && <Notice tone="warning">Every time is taken. Check back tomorrow.</Notice>}
-      <ChipsField
+      <SelectField
         form={form}
         name="date"
+        icon="calendar"
         label="Day"
-        options={dates.map((date) => ({ value: date, label: formatDate(date, 'medium') }))}
+        options={dates.map((date) => ({ value: date, label: formatDate(date, 'long') }))}
         onChoose={() => form.setValues({ startsAt: '' })}
       />
       <ChipsField

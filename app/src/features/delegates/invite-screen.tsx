@@ -2,7 +2,6 @@ import { formatAddress } from '@dental-shifts/domain/address';
 import { delegatesApi } from '@dental-shifts/domain/delegates/api';
 import type { ReactNode } from 'react';
 import type { ScreenProps } from '../../core/navigation';
-import { useAppNavigation } from '../../core/navigation';
 import { useApiQuery } from '../../core/queries';
 import { saveSession } from '../../core/session';
 import { signOut } from '../../core/sign-out';
@@ -12,18 +11,15 @@ import { useSchemaForm } from '../../ui/form/use-schema-form';
 import { ListCard, ListRow } from '../../ui/list-row';
 import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
-import { Text } from '../../ui/text';
+import { AuthHeading } from '../auth/auth-heading';
 import { LegalLinks } from '../auth/legal-links';
 import { NewPasswordField } from '../auth/new-password-field';
 import { SupportLink } from '../support/support-link';
 
 export function InviteScreen({ route }: ScreenProps<'Invite'>): ReactNode {
   const { inviteToken } = route.params;
-  const navigation = useAppNavigation();
   const accept = useCommand(delegatesApi.acceptInvite, {
     async onSuccess(session) {
-      // The spent link must leave the URL, or the new account's navigator would open it again.
-      navigation.popToTop();
       // Someone else may be signed in on this device.
       await signOut();
       await saveSession({ ...session, isPersistent: true });
@@ -39,8 +35,9 @@ export function InviteScreen({ route }: ScreenProps<'Invite'>): ReactNode {
       <QueryView query={useApiQuery(delegatesApi.getInvite, { inviteToken })} skeletonCount={1}>
         {({ email, officeName, address }) => (
           <>
-            <Text variant="title">Join {officeName}</Text>
-            <Text color="muted">As a delegate you can post shifts, confirm applicants and send messages.</Text>
+            <AuthHeading title={`Join ${officeName}`}>
+              As a delegate you can post shifts, confirm applicants and send messages.
+            </AuthHeading>
             <ListCard>
               <ListRow icon="mail" label={email} detail="Your sign-in" />
               <ListRow icon="building" label={formatAddress(address)} detail="Office address" />

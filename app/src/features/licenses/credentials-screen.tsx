@@ -2,12 +2,13 @@ import { licensesApi } from '@dental-shifts/domain/licenses/api';
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../core/navigation';
 import { useApiQuery } from '../../core/queries';
-import { Button } from '../../ui/button';
+import { ListCard, ListRow } from '../../ui/list-row';
 import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { SectionTitle } from '../../ui/text';
 import { useDisclosure } from '../../ui/use-disclosure';
-import { AddDocumentSheet, DocumentCard } from './documents';
+import { AddDocumentSheet } from './add-document-sheet';
+import { DocumentCard } from './document-card';
 import { LicenseCard } from './license-card';
 
 export function CredentialsScreen(): ReactNode {
@@ -21,22 +22,32 @@ export function CredentialsScreen(): ReactNode {
             {licenses.map((license) => (
               <LicenseCard key={license.id} license={license} />
             ))}
-            <Button
-              variant="secondary"
-              icon="plus"
-              label="Add another state"
-              onPress={() => navigation.navigate('License')}
-            />
-            <Button
-              variant="link"
-              label="Change name or role"
-              onPress={() => navigation.navigate('License', { state: licenses[0]?.state, change: 'identity' })}
-            />
+            <ListCard>
+              <ListRow
+                icon="plus"
+                color="accent"
+                label="Add another state"
+                onPress={() => navigation.navigate('License')}
+              />
+              <ListRow
+                icon="person"
+                label="Change name or role"
+                onPress={() => navigation.navigate('License', { state: licenses[0]?.state, change: 'identity' })}
+              />
+            </ListCard>
             <SectionTitle>Other documents</SectionTitle>
             {documents.map((providerDocument) => (
               <DocumentCard key={providerDocument.id} document={providerDocument} />
             ))}
-            <Button variant="secondary" icon="plus" label="Add a document" onPress={documentSheet.open} />
+            <ListCard>
+              <ListRow
+                icon="plus"
+                color="accent"
+                label="Add a document"
+                detail="A CPR card or another certificate"
+                onPress={documentSheet.open}
+              />
+            </ListCard>
           </>
         )}
       </QueryView>

@@ -1,28 +1,21 @@
 import type { License } from '@dental-shifts/domain/licenses/api';
-import { formatDate } from '@dental-shifts/domain/local-date';
 import { ROLE_LABELS } from '@dental-shifts/domain/roles';
 import { getStateName } from '@dental-shifts/domain/us-states';
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../core/navigation';
-import { Badge, type BadgeProps } from '../../ui/badge';
+import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
 import { Card, Row, Stack } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Hint, Text } from '../../ui/text';
 import { FileButton } from '../uploads/file-button';
+import { LICENSE_BADGES, formatExpiry } from './license-text';
 
-export const LICENSE_BADGES: Record<License['status'], BadgeProps> = {
-  pending: { label: 'In review', tone: 'warning', icon: 'clock' },
-  verified: { label: 'Verified', tone: 'accent', icon: 'verified' },
-  rejected: { label: 'Not accepted', tone: 'danger', icon: 'alert' },
-  expired: { label: 'Expired', tone: 'danger', icon: 'alert' },
-  revoked: { label: 'Revoked', tone: 'danger', icon: 'alert' },
-  superseded: { label: 'Replaced' },
+const ACTION_LABELS: Partial<Record<License['status'], string>> = {
+  verified: 'Renew',
+  expired: 'Renew',
+  pending: 'Replace',
 };
-
-export function formatExpiry(expiresOn: string | null): string {
-  return expiresOn ? `Good through ${formatDate(expiresOn, 'withYear')}` : 'No expiry date';
-}
 
 export function LicenseCard({ license }: { license: License }): ReactNode {
   const navigation = useAppNavigation();
@@ -49,7 +42,7 @@ export function LicenseCard({ license }: { license: License }): ReactNode {
         <Button
           variant="secondary"
           isCompact
-          label={status === 'verified' || status === 'expired' ? 'Renew' : 'Resubmit'}
+          label={ACTION_LABELS[status] ?? 'Resubmit'}
           onPress={() => navigation.navigate('License', { state })}
         />
       </Row>

@@ -8,16 +8,18 @@ import { Notice } from '../../ui/notice';
 /** Tells a provider with no verified license why they cannot apply yet. */
 export function VerificationNotice(): ReactNode {
   const navigation = useAppNavigation();
-  const statuses = useApiQuery(licensesApi.listCredentials, {}).data?.licenses.map(({ status }) => status);
-  if (!statuses || statuses.includes('verified')) return null;
-  if (statuses.includes('pending'))
-    return <Notice icon="clock">We are reviewing your license. You can apply once it is verified.</Notice>;
+  const licenses = useApiQuery(licensesApi.listCredentials, {}).data?.licenses;
+  if (!licenses || licenses.some(({ status }) => status === 'verified')) return null;
+
+  const credentialName = licenses.some(({ licenseNumber }) => licenseNumber === null) ? 'certificate or ID' : 'license';
+  if (licenses.some(({ status }) => status === 'pending'))
+    return <Notice icon="clock">We are reviewing your {credentialName}. You can apply once it is verified.</Notice>;
   return (
     <Notice
       tone="warning"
       action={<Button variant="link" isCompact label="Review" onPress={() => navigation.navigate('Credentials')} />}
     >
-      Your license needs attention.
+      Your {credentialName} needs attention.
     </Notice>
   );
 }

@@ -14,7 +14,7 @@ import { TextField } from '../../ui/form/text-field';
 import { useSchemaForm, type FormStatus } from '../../ui/form/use-schema-form';
 import { Row } from '../../ui/layout';
 import { ListCard } from '../../ui/list-row';
-import { SectionTitle } from '../../ui/text';
+import { SectionTitle, Text } from '../../ui/text';
 import { AddressFields, EMPTY_ADDRESS, nestAddress } from '../addresses/address-fields';
 import { OnboardingCallRow } from '../calls/onboarding-call-row';
 import { EMPTY_LICENSE, IdentityFields, LicenseFields, createLicenseSchema } from '../licenses/license-fields';
@@ -98,12 +98,8 @@ function LicenseForm({ profile: { role, fullName, address } }: { profile: Provid
     onSubmit: submission.submit,
   });
   return (
-    <Step
-      title="Your license"
-      subtitle="Step 2 of 2. You can look at shifts while we check it."
-      form={form}
-      submitLabel="Finish"
-    >
+    <Step title="Your license" subtitle="Step 2 of 2" form={form} submitLabel="Finish">
+      <Text color="muted">You can look at shifts while we check it.</Text>
       <LicenseFields form={form} />
     </Step>
   );

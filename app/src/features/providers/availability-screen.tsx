@@ -41,7 +41,7 @@ function AvailabilityForm({ workWeekdays, daysOff, minRateCents, alertsOnEveryMa
         <SwitchField
           form={form}
           name="alertsOnEveryMatch"
-          label="Tell me about every new shift that fits"
+          label="Alert me to every shift that fits"
           hint="You hear of short-notice shifts nearby either way."
         />
       </ListCard>

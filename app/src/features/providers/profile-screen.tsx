@@ -12,23 +12,20 @@ import { AccountTab } from '../accounts/account-tab';
 import { CalendarToggle } from '../calendar/calendar-toggle';
 import { SyncFailedNotice } from '../calendar/sync-failed-notice';
 import { DistanceSheet } from '../distance/distance-sheet';
-import { LICENSE_BADGES, formatExpiry } from '../licenses/license-card';
+import { formatLicenseSummary } from '../licenses/license-text';
 import { RecordCard } from './record-card';
 
 function WorkSettings({ address, commuteMiles }: ProviderProfile): ReactNode {
   const navigation = useAppNavigation();
   const distanceSheet = useDisclosure();
   const licenses = useApiQuery(licensesApi.listCredentials, {}).data?.licenses;
-  const licenseLines = licenses?.map(
-    ({ state, status, expiresOn }) => `${state}: ${LICENSE_BADGES[status].label}. ${formatExpiry(expiresOn)}`,
-  );
   return (
     <>
       <ListCard>
         <ListRow
           icon="license"
           label="Licenses and documents"
-          detail={licenseLines?.join('\n')}
+          detail={licenses?.map(formatLicenseSummary).join('\n')}
           onPress={() => navigation.navigate('Credentials')}
         />
         <ListRow icon="clock" label="Availability and alerts" onPress={() => navigation.navigate('Availability')} />

@@ -9,7 +9,7 @@ import { AccountIdentity } from '../accounts/account-identity';
 
 function Statistic({ value, label }: { value: string | number; label: string }): ReactNode {
   return (
-    <Stack gap={0} align="center" isFlexible>
+    <Stack gap={0} align="center" style={{ flexGrow: 1, flexShrink: 1 }}>
       <Text variant="heading">{value}</Text>
       <Hint isCentered>{label}</Hint>
     </Stack>
@@ -31,7 +31,7 @@ export function RecordCard({ fullName, role, reliability, rating, completedShift
         ) : (
           <Statistic value="–" label={formatRating(rating)} />
         )}
-        <Statistic value={completedShiftCount} label="Shifts worked" />
+        <Statistic value={completedShiftCount} label="Shifts" />
       </Row>
     </Card>
   );
