@@ -1,20 +1,19 @@
 import { expect } from '@playwright/test';
 import { readLatestCode } from '../support/test-server';
-import { attachFiles, createImageFile, getTitle, submitEmailAndPassword } from './support/account-steps';
+import { attachFiles, createImageFile, getTitle } from './support/account-steps';
 import { test } from './support/e2e-test';
 import { getButton, getField, getScreen } from './support/locators';
+import { submitCode, submitCredentials } from './support/sign-up-steps';
 
 const EMAIL = 'noa@example.com';
 
 test('an assistant with no license signs up, and each step resumes after a reload', async ({ server, openApp }) => {
   const page = await openApp(null);
-  await getButton(page, "I'm a professional").click();
-  await submitEmailAndPassword(page, EMAIL);
+  await submitCredentials(page, "I'm a professional", EMAIL);
   await expect(getScreen(page)).toContainText(`We sent a code to ${EMAIL}`);
 
   await page.reload();
-  await getField(page, '6-digit code').fill(await readLatestCode(server, EMAIL));
-  await getButton(page, 'Verify').click();
+  await submitCode(page, await readLatestCode(server, EMAIL));
   await expect(getTitle(page)).toHaveText('About you');
 
   await page.reload();
