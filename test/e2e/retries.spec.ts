@@ -1,8 +1,9 @@
 import { REQUEST_ID_HEADER } from '@dental-shifts/domain/endpoint';
 import { supportApi } from '@dental-shifts/domain/support/api';
 import { expect, type Route } from '@playwright/test';
+import { getTitle, signInAs } from './support/account-steps';
 import { test } from './support/booking-test';
-import { getButton, getField } from './support/locators';
+import { getScreen, getButton, getField } from './support/locators';
 
 const FAULTS = {
   'a 503': (route: Route) => route.fulfill({ status: 503 }),
@@ -31,3 +32,15 @@ for (const [faultName, injectFault] of Object.entries(FAULTS)) {
     expect(items).toHaveLength(1);
   });
 }
+
+test('when a script fails to load, Retry recovers', async ({ provider, openApp }) => {
+  const page = await openApp(null);
+  await page.route('**/signed-in-app-*.js', (route) => route.abort());
+  await signInAs(page, provider.email);
+  await expect(getScreen(page)).toContainText('Something went wrong');
+  await page.unrouteAll();
+
+  await getButton(page, 'Retry').click();
+
+  await expect(getTitle(page)).toHaveText('Marketplace');
+});

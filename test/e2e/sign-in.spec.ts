@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { postShift } from '../../dev/fixtures/shifts';
 import { signIn } from '../support/credentials';
 import { NEXT_MONDAY, readLatestCode } from '../support/test-server';
-import { getTitle, signInAs, submitSignIn } from './support/account-steps';
+import { getTitle, signInAs, submitEmailAndPassword } from './support/account-steps';
 import { test } from './support/booking-test';
 import { getButton, getField, getScreen } from './support/locators';
 
@@ -10,7 +10,7 @@ test("a wrong password shows the server's message and keeps the email", async ({
   const serverError = await signIn(server, provider.email, { password: 'wrong-password' }).catch((error) => error);
   const page = await openApp(null, '/sign-in');
 
-  await submitSignIn(page, provider.email, 'wrong-password');
+  await submitEmailAndPassword(page, provider.email, 'wrong-password');
 
   await expect(page.getByRole('alert')).toHaveText(serverError.message);
   await expect(getField(page, 'Email')).toHaveValue(provider.email);
@@ -22,7 +22,7 @@ test('with "Stay signed in" off, the session survives a reload but ends with the
 }) => {
   const page = await openApp(null, '/sign-in');
   await page.getByRole('switch', { name: 'Stay signed in' }).click();
-  await submitSignIn(page, provider.email);
+  await submitEmailAndPassword(page, provider.email);
   await expect(getTitle(page)).toHaveText('Marketplace');
 
   await page.reload();
@@ -55,7 +55,7 @@ test('a link opened while signed out opens after sign-in', async ({ office, prov
   const shiftId = await postShift(office, NEXT_MONDAY);
   const page = await openApp(null, `/shifts/${shiftId}`);
 
-  await submitSignIn(page, provider.email);
+  await submitEmailAndPassword(page, provider.email);
 
   await expect(getScreen(page)).toContainText('Monday, March 8');
   await expect(page).toHaveURL(`/shifts/${shiftId}`);

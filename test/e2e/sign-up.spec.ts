@@ -3,13 +3,13 @@ import { readLatestCode } from '../support/test-server';
 import { attachFiles, createImageFile, getTitle } from './support/account-steps';
 import { test } from './support/e2e-test';
 import { getButton, getField, getScreen } from './support/locators';
-import { submitCode, submitCredentials } from './support/sign-up-steps';
+import { submitCode, startSignUp } from './support/sign-up-steps';
 
 const EMAIL = 'noa@example.com';
 
 test('an assistant with no license signs up, and each step resumes after a reload', async ({ server, openApp }) => {
   const page = await openApp(null);
-  await submitCredentials(page, "I'm a professional", EMAIL);
+  await startSignUp(page, "I'm a professional", EMAIL);
   await expect(getScreen(page)).toContainText(`We sent a code to ${EMAIL}`);
 
   await page.reload();

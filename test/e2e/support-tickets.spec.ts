@@ -6,7 +6,7 @@ import { readLatestCode } from '../support/test-server';
 import { attachFiles, createImageFile, getTitle, signInAs } from './support/account-steps';
 import { test } from './support/booking-test';
 import { getButton, getField, getScreen } from './support/locators';
-import { submitCode, submitCredentials } from './support/sign-up-steps';
+import { submitCode, startSignUp } from './support/sign-up-steps';
 
 const EMAIL = 'noa@example.com';
 
@@ -16,7 +16,7 @@ test('a ticket sent from the code screen gets a reply with an image, and joins t
 }) => {
   const page = await openApp(null);
   const screenshots = page.getByRole('img', { name: /^screenshot/ });
-  await submitCredentials(page, "I'm a professional", EMAIL);
+  await startSignUp(page, "I'm a professional", EMAIL);
   const code = await readLatestCode(server, EMAIL);
 
   await test.step('send the ticket', async () => {

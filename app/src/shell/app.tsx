@@ -12,6 +12,7 @@ import { subscribeToStorageChanges } from '../platform/storage-changes';
 import { useOpenSheets } from '../ui/sheet';
 import { useColors } from '../ui/theme';
 import { ToastView } from '../ui/toast-view';
+import { ErrorBoundary } from './error-boundary';
 import { SignedOutApp } from './signed-out-app';
 
 // One lazy chunk, because Metro loads code that two chunks share up front.
@@ -50,7 +51,9 @@ export function App(): ReactNode {
       <Keyboard.Provider>
         <View style={{ flex: 1, backgroundColor: colors.canvas }}>
           <StatusBar />
-          <CurrentAccount />
+          <ErrorBoundary>
+            <CurrentAccount />
+          </ErrorBoundary>
           <RootToast />
         </View>
       </Keyboard.Provider>

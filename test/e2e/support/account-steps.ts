@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { SAMPLE_PASSWORD, createSampleImage } from '../../../dev/fixtures/accounts';
 import { getButton, getField } from './locators';
 
-export async function submitSignIn(page: Page, email: string, password = SAMPLE_PASSWORD) {
+export async function submitEmailAndPassword(page: Page, email: string, password = SAMPLE_PASSWORD) {
   await getField(page, 'Email').fill(email);
   await getField(page, 'Password').fill(password);
   await getField(page, 'Password').press('Enter');
@@ -11,7 +11,7 @@ export async function submitSignIn(page: Page, email: string, password = SAMPLE_
 /** Starts on the Welcome screen. */
 export async function signInAs(page: Page, email: string) {
   await getButton(page, 'Sign in').click();
-  await submitSignIn(page, email);
+  await submitEmailAndPassword(page, email);
 }
 
 export async function createImageFile(name: string) {
