@@ -1,4 +1,4 @@
-import { find } from 'geo-tz';
+import { find, setCache } from 'geo-tz';
 import type { Coordinates } from '@dental-shifts/domain/distance';
 import { MINUTE_MS } from '@dental-shifts/domain/duration';
 import { DateTime } from 'luxon';
@@ -11,6 +11,9 @@ interface LocalTime {
 
 const lastLocalTimesByTimeZone = new Map<string, LocalTime>();
 const labelsByTimeZone = new Map<string, string>();
+
+// geo-tz would keep every boundary that it has read, about 50 MB for the US. A lookup is rare, and fast without it.
+setCache({ store: { get: () => undefined, set: () => undefined } });
 
 export function findTimeZone({ latitude, longitude }: Coordinates): string {
   const [timeZone] = find(latitude, longitude);

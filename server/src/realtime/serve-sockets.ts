@@ -32,7 +32,8 @@ export async function serveSockets(http: FastifyInstance, server: ServerContext)
     },
   });
 
-  http.get(SOCKET_PATH, { websocket: true }, (socket) => {
+  // An upgrade never sends the security headers, but each socket would keep a copy of them in memory.
+  http.get(SOCKET_PATH, { websocket: true, helmet: false }, (socket) => {
     if (listener.isConnected()) handleSocket(server, index, socket);
     else socket.close(TRY_AGAIN_CLOSE_CODE);
   });
