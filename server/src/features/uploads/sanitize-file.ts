@@ -1,6 +1,5 @@
 import { ApiError } from '@dental-shifts/domain/errors';
 import { fileTypeFromBuffer } from 'file-type';
-import decodeHeic from 'heic-decode';
 import sharp, { type Sharp } from 'sharp';
 
 const MAX_INPUT_MEGAPIXELS = 50;
@@ -31,6 +30,8 @@ async function openImage(content: Buffer, fileName: string): Promise<Sharp> {
   // By default sharp also fails on warnings, which a JPEG with a nonstandard header but intact pixels raises.
   if (compression !== 'hevc') return sharp(content, { failOn: 'error' }).autoOrient();
 
+  // Loaded on first use, because the decoder takes about 20 MB and phones convert HEIC before they upload.
+  const { default: decodeHeic } = await import('heic-decode');
   const image = await decodeHeic({ buffer: content });
   return sharp(image.data, { raw: { width: image.width, height: image.height, channels: 4 } });
 }
