@@ -1,4 +1,3 @@
-import { calendarApi } from '@dental-shifts/domain/calendar/api';
 import { delegatesApi } from '@dental-shifts/domain/delegates/api';
 import { screen, waitFor } from '@testing-library/react-native';
 import { backend, server } from './support/backend';
