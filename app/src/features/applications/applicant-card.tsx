@@ -4,7 +4,6 @@ import { hiringApi } from '@dental-shifts/domain/hiring/api';
 import type { OfficeShift } from '@dental-shifts/domain/shifts/api';
 import { formatDayTotal, formatOffer, pickOffer } from '@dental-shifts/domain/shifts/terms';
 import type { ReactNode } from 'react';
-import { useAppNavigation } from '../../core/navigation';
 import { useCommand } from '../../core/use-command';
 import { Button } from '../../ui/button';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
@@ -12,11 +11,11 @@ import { Card, Row, Stack } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Hint, Text } from '../../ui/text';
 import { useDisclosure } from '../../ui/use-disclosure';
+import { MessageButton } from '../provider-cards/message-button';
 import { ProviderLink } from '../provider-cards/provider-identity';
 
 export function ApplicantCard({ shift, applicant }: { shift: OfficeShift; applicant: Applicant }): ReactNode {
   const { applicationId, conversationId, provider, terms, isCounter, hasLapsed } = applicant;
-  const navigation = useAppNavigation();
   const declineSheet = useDisclosure();
   const confirmation = useCommand(hiringApi.confirmApplicant, { successMessage: `${provider.fullName} is booked` });
   const decline = useCommand(applicationsApi.declineApplicant, {
@@ -51,12 +50,7 @@ export function ApplicantCard({ shift, applicant }: { shift: OfficeShift; applic
             onPress={confirmApplicant}
           />
         )}
-        <Button
-          variant="secondary"
-          isCompact
-          label="Message"
-          onPress={() => navigation.navigate('Conversation', { conversationId })}
-        />
+        <MessageButton conversationId={conversationId} />
         <Button
           variant="quiet"
           isCompact

@@ -12,6 +12,7 @@ import { PagedList } from '../../ui/paged-list';
 import { ListScreen } from '../../ui/screen';
 import { Hint, Text } from '../../ui/text';
 import { BellButton } from '../notifications/bell-button';
+import { MessageButton } from '../provider-cards/message-button';
 import { DateTile } from '../shift-cards/date-tile';
 
 function getResponseBadge({ status, isDeclined }: Ping): BadgeProps {
@@ -46,14 +47,7 @@ function PingCard({ ping }: { ping: Ping }): ReactNode {
           label={needsReview ? 'Review application' : 'View shift'}
           onPress={() => navigation.navigate('Shift', { shiftId: shift.id })}
         />
-        {conversationId ? (
-          <Button
-            variant="secondary"
-            isCompact
-            label="Message"
-            onPress={() => navigation.navigate('Conversation', { conversationId })}
-          />
-        ) : null}
+        <MessageButton conversationId={conversationId} />
       </Row>
     </Card>
   );

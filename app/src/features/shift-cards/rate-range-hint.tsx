@@ -6,7 +6,7 @@ import { useApiQuery } from '../../core/queries';
 import { IconText } from '../../ui/notice';
 
 export function RateRangeHint({ branchId, role }: { branchId: string; role: Role }): ReactNode {
-  const range = useApiQuery(shiftsApi.getRateRange, { branchId, role }).data?.range;
+  const range = useApiQuery(shiftsApi.getRateRange, { branchId, role }, { changesRarely: true }).data?.range;
   if (!range) return null;
   return (
     <IconText icon="trend">

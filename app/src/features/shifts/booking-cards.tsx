@@ -1,12 +1,11 @@
 import type { OfficeShiftDetail } from '@dental-shifts/domain/shifts/api';
 import type { ReactNode } from 'react';
-import { useAppNavigation } from '../../core/navigation';
-import { Button } from '../../ui/button';
 import { Card, Row } from '../../ui/layout';
 import { IconText } from '../../ui/notice';
 import { Text } from '../../ui/text';
 import { BookingPanel } from '../bookings/booking-panel';
 import { FavoriteButton } from '../provider-cards/favorite-button';
+import { MessageButton } from '../provider-cards/message-button';
 import { ProviderLink } from '../provider-cards/provider-identity';
 import { ShiftStatusBadge } from '../shift-cards/shift-badges';
 import { PostAgainButton } from './post-again-button';
@@ -19,7 +18,6 @@ export function BookingCards({
   shift: OfficeShiftDetail;
   booking: NonNullable<OfficeShiftDetail['booking']>;
 }): ReactNode {
-  const navigation = useAppNavigation();
   const { provider, licenseNumber, conversationId } = booking;
   return (
     <>
@@ -28,14 +26,7 @@ export function BookingCards({
         {licenseNumber ? <IconText icon="license">License {licenseNumber}</IconText> : null}
         <Row isSpread>
           <ShiftStatusBadge shift={shift} />
-          {conversationId ? (
-            <Button
-              variant="secondary"
-              isCompact
-              label="Message"
-              onPress={() => navigation.navigate('Conversation', { conversationId })}
-            />
-          ) : null}
+          <MessageButton conversationId={conversationId} />
         </Row>
       </Card>
       <BookingPanel
