@@ -1,6 +1,6 @@
 import { DAY_MS } from '@dental-shifts/domain/duration';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type Query } from '@tanstack/react-query';
 import { PersistQueryClientProvider, type PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 import { useState, type ReactNode } from 'react';
@@ -10,6 +10,13 @@ import { API_QUERY_KEY, keepFirstPages } from './queries';
 import { QUERY_CACHE_KEY, getSession, type StoredSession } from './session';
 
 const CACHE_LIFETIME_MS = 21 * DAY_MS;
+
+/** By default a failed refetch would drop a query's data, just when it is needed offline. */
+function shouldPersistQuery({ queryKey, meta, state }: Query): boolean {
+  // Nothing invalidates the data that changes rarely, so each launch fetches it anew.
+  if (state.data === undefined || meta?.changesRarely) return false;
+  return queryKey[0] === API_QUERY_KEY || meta?.isPersisted === true;
+}
 
 function createCache(session: StoredSession | null): PersistQueryClientProviderProps {
   const persister = createAsyncStoragePersister({
@@ -31,9 +38,7 @@ function createCache(session: StoredSession | null): PersistQueryClientProviderP
       maxAge: CACHE_LIFETIME_MS,
       buster: `${session?.user.id ?? ''}:${Constants.expoConfig?.version ?? ''}`,
       dehydrateOptions: {
-        // By default a failed refetch would drop a query's data, just when it is needed offline.
-        shouldDehydrateQuery: ({ queryKey, meta, state }) =>
-          (queryKey[0] === API_QUERY_KEY || meta?.isPersisted === true) && state.data !== undefined,
+        shouldDehydrateQuery: shouldPersistQuery,
         serializeData: keepFirstPages,
       },
     },
