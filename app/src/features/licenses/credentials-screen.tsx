@@ -19,8 +19,12 @@ export function CredentialsScreen(): ReactNode {
       <QueryView query={useApiQuery(licensesApi.listCredentials, {})}>
         {({ licenses, documents }) => (
           <>
-            {licenses.map((license) => (
-              <LicenseCard key={license.id} license={license} />
+            {licenses.map((license, index) => (
+              <LicenseCard
+                key={license.id}
+                license={license}
+                hasNewerCopy={licenses.slice(index + 1).some(({ state }) => state === license.state)}
+              />
             ))}
             <ListCard>
               <ListRow

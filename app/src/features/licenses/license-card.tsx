@@ -17,7 +17,13 @@ const ACTION_LABELS: Partial<Record<License['status'], string>> = {
   pending: 'Replace',
 };
 
-export function LicenseCard({ license }: { license: License }): ReactNode {
+interface LicenseCardProps {
+  license: License;
+  /** A newer copy for the same state is listed too, and has the button. */
+  hasNewerCopy: boolean;
+}
+
+export function LicenseCard({ license, hasNewerCopy }: LicenseCardProps): ReactNode {
   const navigation = useAppNavigation();
   const { state, status, role, fullName, licenseNumber, reviewReason } = license;
   return (
@@ -39,12 +45,14 @@ export function LicenseCard({ license }: { license: License }): ReactNode {
             <FileButton key={file.id} file={file} />
           ))}
         </Stack>
-        <Button
-          variant="secondary"
-          isCompact
-          label={ACTION_LABELS[status] ?? 'Resubmit'}
-          onPress={() => navigation.navigate('License', { state })}
-        />
+        {!hasNewerCopy && (
+          <Button
+            variant="secondary"
+            isCompact
+            label={ACTION_LABELS[status] ?? 'Resubmit'}
+            onPress={() => navigation.navigate('License', { state })}
+          />
+        )}
       </Row>
     </Card>
   );

@@ -1,4 +1,5 @@
 import { licensesApi, type License } from '@dental-shifts/domain/licenses/api';
+import { formatDate } from '@dental-shifts/domain/local-date';
 import { providersApi, type ProviderProfile } from '@dental-shifts/domain/providers/api';
 import type { ReactNode } from 'react';
 import { useAppNavigation, type ScreenProps } from '../../core/navigation';
@@ -28,6 +29,7 @@ function LicenseForm({
       fullName,
       state,
       licenseNumber: previous?.licenseNumber ?? '',
+      expiresOn: change && previous?.expiresOn ? formatDate(previous.expiresOn, 'withYear') : '',
       hasNoLicense: previous?.licenseNumber === null,
     },
     schema: createLicenseSchema,
