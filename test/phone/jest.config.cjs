@@ -1,12 +1,8 @@
 /** Packages that ship only JSX, Flow, TypeScript or ES modules. */
-const UNCOMPILED_PACKAGES = [
-  'react-native',
-  '@react-native',
-  'expo',
-  '@react-navigation',
-  'standard-navigation',
-  'lucide',
-];
+const UNCOMPILED_PACKAGES = ['react-native', '@react-native', 'expo', '@react-navigation', 'standard-navigation'];
+
+/** Plain CommonJS inside those packages, which is slow to compile again. */
+const PRECOMPILED_PATHS = ['/lib/commonjs/', '/Renderer/implementations/', '/expo/virtual/streams'];
 
 function createProject(platform) {
   const babelOptions = {
@@ -21,8 +17,11 @@ function createProject(platform) {
     testEnvironment: require.resolve('./support/environment.cjs'),
     setupFiles: ['@testing-library/react-native/dont-cleanup-after-each'],
     setupFilesAfterEnv: [require.resolve('./support/set-up-tests.ts')],
-    transform: { '\\.[jt]sx?$': ['babel-jest', babelOptions], '\\.mjs$': ['babel-jest', babelOptions] },
-    transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`],
+    moduleNameMapper: {
+      '^lucide-react-native/(icons/.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/$1.js',
+    },
+    transform: { '\\.[jt]sx?$': ['babel-jest', babelOptions] },
+    transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`, ...PRECOMPILED_PATHS],
   };
 }
 

@@ -72,9 +72,9 @@ describe('the SQLite cache', () => {
 
   test('does not hold the session token', async () => {
     const device = new Device();
-    const provider = await launchAsProvider(device);
+    await launchAsProvider(device);
 
-    await waitUntilCached(device, provider.email);
+    await waitUntilCached(device, 'Hana Sample');
 
     expect(readCache(device)).not.toContain(readSessionToken(device));
   });

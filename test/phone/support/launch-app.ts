@@ -43,13 +43,14 @@ export async function quitApp() {
   timers.clear();
 }
 
-/** A cold start: every module is loaded anew, so only what `device` holds remains from an earlier launch. */
+/** A cold start: the app's modules are loaded anew, so only what `device` holds remains from an earlier launch. */
 export async function launchApp(device: Device, launchUrl: string | null = null) {
   await quitApp();
   device.events.removeAllListeners();
+  // `resetModules` reads every global, which binds Expo's lazy `fetch` to the native module that is installed then.
+  mockNetwork(device);
   jest.resetModules();
 
-  mockNetwork(device);
   mockStorage(device);
   mockFiles(device);
   mockNotifications(device);
@@ -57,6 +58,8 @@ export async function launchApp(device: Device, launchUrl: string | null = null)
   mockLinks(device, launchUrl);
   mockSystemEvents(device);
 
+  // Installs Expo's globals, as it does in the app's entry point.
+  jest.requireActual('expo');
   const { App } = jest.requireActual('../../../app/src/shell/app');
   // The app loads this lazily, where compiling it would count against the timeout of a `findBy` query.
   jest.requireActual('../../../app/src/shell/signed-in-app');

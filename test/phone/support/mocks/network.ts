@@ -58,13 +58,13 @@ function createWebSocketClass(device: Device) {
 
 export function mockNetwork(device: Device) {
   globalThis.expo.modules.ExpoFetchModule = createFetchModule(device);
-  Object.assign(globalThis, { fetch: jest.requireActual('expo/fetch').fetch, WebSocket: createWebSocketClass(device) });
+  Object.assign(globalThis, { WebSocket: createWebSocketClass(device) });
 
   jest.doMock('@react-native-community/netinfo', () => ({
     configure: jest.fn(),
     addEventListener(listener: (state: object) => void) {
       const reportState = () => listener({ isConnected: device.isOnline, isInternetReachable: device.isOnline });
-      // The first report is asynchronous, so an app that starts offline briefly assumes that it is online.
+      // As in the library, the first report is asynchronous.
       setTimeout(reportState);
       return device.addListener('connectionChange', reportState).remove;
     },
