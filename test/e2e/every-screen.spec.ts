@@ -54,7 +54,7 @@ for (const [deviceName, device] of Object.entries(DEVICES)) {
       const [invite] = await server.readMails('invited@example.com');
 
       await auditScreens(await openApp(null, '/', device), {
-        'Dental Shifts': '/',
+        [device.viewport === DESKTOP.viewport ? 'Welcome' : 'Dental Shifts']: '/',
         'Sign in': '/sign-in',
         'Create your account': '/sign-up/office',
         'Reset password': '/reset-password',
