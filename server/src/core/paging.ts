@@ -14,6 +14,11 @@ export interface PageOrder {
   cursor: string | undefined;
 }
 
+interface CursorColumns {
+  cursorInstant: Date;
+  cursorId: string;
+}
+
 /** A cursor is the last row's sort key, as an integer, and its id. */
 export function decodeCursor(cursor: string): [sortKey: number, id: string] {
   const parts = cursorSchema.safeParse(cursor.split('_'));
@@ -53,4 +58,17 @@ export function toPage<SourceRow, Item>(
 
   const [sortKey, id] = getKey(lastRow);
   return { items, nextCursor: `${Number(sortKey)}_${id}` };
+}
+
+/** Runs `query` for one page. The next cursor is read from the ordered columns, so the two cannot disagree. */
+export async function loadPage<Schema, Table extends keyof Schema, Output, Item>(
+  query: SelectQueryBuilder<Schema, Table, Output>,
+  order: PageOrder,
+  toItem: (row: Output) => Item,
+): Promise<Page<Item>> {
+  const [instantColumn, idColumn] = order.columns;
+  const rows = await paginateQuery(query, order)
+    .select([sql.ref(instantColumn).as('cursorInstant'), sql.ref(idColumn).as('cursorId')])
+    .execute();
+  return toPage(rows as (Output & CursorColumns)[], (row) => [row.cursorInstant, row.cursorId], toItem);
 }

@@ -1,10 +1,10 @@
 import { bookingsApi, type ReliabilityChange } from '@dental-shifts/domain/bookings/api';
 import type { Page } from '@dental-shifts/domain/paging';
 import type { Database } from '../../core/database';
-import { paginateQuery, toPage } from '../../core/paging';
+import { loadPage } from '../../core/paging';
 import { defineRoute } from '../../core/route';
 
-async function loadChangePage(
+function loadChangePage(
   db: Database,
   providerId: string,
   cursor: string | undefined,
@@ -17,16 +17,10 @@ async function loadChangePage(
     .selectAll('changes')
     .select(['localDate', 'offices.name as officeName'])
     .where('changes.providerId', '=', providerId);
-  const rows = await paginateQuery(query, {
-    columns: ['changes.createdAt', 'changes.id'],
-    direction: 'desc',
-    cursor,
-  }).execute();
-  return toPage(
-    rows,
-    (row) => [row.createdAt, row.id],
-    (row) => ({ ...row, createdAt: row.createdAt.toISOString() }),
-  );
+  return loadPage(query, { columns: ['changes.createdAt', 'changes.id'], direction: 'desc', cursor }, (row) => ({
+    ...row,
+    createdAt: row.createdAt.toISOString(),
+  }));
 }
 
 export const listReliabilityChanges = defineRoute(bookingsApi.listReliabilityChanges, ({ db, actor }, { cursor }) =>

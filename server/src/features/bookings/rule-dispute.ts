@@ -3,7 +3,7 @@ import { RELIABILITY_POINTS } from '@dental-shifts/domain/bookings/reliability';
 import { ApiError } from '@dental-shifts/domain/errors';
 import { loadBooking, lockBooking } from '../../access/bookings';
 import type { DisputeRuling } from '../../core/database-types';
-import { paginateQuery, toPage } from '../../core/paging';
+import { loadPage } from '../../core/paging';
 import { defineRoute } from '../../core/route';
 import { describeShift } from '../../views/describe-shift';
 import { notifyOffice, notifyUser } from '../notifications/notify';
@@ -18,7 +18,7 @@ const RULING_TITLES: Record<DisputeRuling, string> = {
   officeFault: "Support ruled that the problem was on the office's side",
 };
 
-export const listOpenDisputes = defineRoute(bookingsApi.listOpenDisputes, async ({ db }, { cursor }) => {
+export const listOpenDisputes = defineRoute(bookingsApi.listOpenDisputes, ({ db }, { cursor }) => {
   const query = db
     .selectFrom('disputes')
     .innerJoin('bookings', 'bookings.id', 'disputes.bookingId')
@@ -28,12 +28,7 @@ export const listOpenDisputes = defineRoute(bookingsApi.listOpenDisputes, async 
     .selectAll('disputes')
     .select(['localDate', 'offices.name as officeName', 'ownerUserId', 'fullName as providerName', 'providerId'])
     .where('ruling', 'is', null);
-  const rows = await paginateQuery(query, { columns: ['reportedAt', 'bookingId'], direction: 'asc', cursor }).execute();
-  return toPage(
-    rows,
-    (row) => [row.reportedAt, row.bookingId],
-    (row) => row,
-  );
+  return loadPage(query, { columns: ['reportedAt', 'bookingId'], direction: 'asc', cursor }, (row) => row);
 });
 
 export const ruleDispute = defineRoute(bookingsApi.ruleDispute, ({ transact }, { bookingId, ruling }) =>

@@ -1,7 +1,7 @@
 import { checkInsApi } from '@dental-shifts/domain/check-ins/api';
 import { DAY_MS } from '@dental-shifts/domain/duration';
 import type { Transaction } from '../../core/context';
-import { paginateQuery, toPage } from '../../core/paging';
+import { loadPage } from '../../core/paging';
 import { enforceRateLimit, type RateLimit } from '../../core/rate-limit';
 import { defineRoute } from '../../core/route';
 
@@ -18,22 +18,16 @@ export const submitCheckIn = defineRoute(checkInsApi.submitCheckIn, async (conte
   });
 });
 
-export const listCheckIns = defineRoute(checkInsApi.listCheckIns, async ({ db }, { cursor }) => {
+export const listCheckIns = defineRoute(checkInsApi.listCheckIns, ({ db }, { cursor }) => {
   const query = db
     .selectFrom('checkIns')
     .innerJoin('users', 'users.id', 'userId')
     .selectAll('checkIns')
     .select('email');
-  const rows = await paginateQuery(query, {
-    columns: ['checkIns.createdAt', 'checkIns.id'],
-    direction: 'desc',
-    cursor,
-  }).execute();
-  return toPage(
-    rows,
-    (row) => [row.createdAt, row.id],
-    (row) => ({ ...row, createdAt: row.createdAt.toISOString() }),
-  );
+  return loadPage(query, { columns: ['checkIns.createdAt', 'checkIns.id'], direction: 'desc', cursor }, (row) => ({
+    ...row,
+    createdAt: row.createdAt.toISOString(),
+  }));
 });
 
 export async function eraseCheckIns(tx: Transaction, userId: string): Promise<void> {

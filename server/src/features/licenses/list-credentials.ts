@@ -4,7 +4,7 @@ import type { Upload } from '@dental-shifts/domain/uploads/api';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database, Row } from '../../core/database';
 import type { DB } from '../../core/database-types';
-import { paginateQuery, toPage } from '../../core/paging';
+import { loadPage } from '../../core/paging';
 import { defineRoute } from '../../core/route';
 
 /** SQL on `documents`. */
@@ -54,12 +54,7 @@ export const listProviderCredentials = defineRoute(licensesApi.listProviderCrede
   loadCredentials(db, providerId),
 );
 
-export const listPendingLicenses = defineRoute(licensesApi.listPendingLicenses, async ({ db }, { cursor }) => {
+export const listPendingLicenses = defineRoute(licensesApi.listPendingLicenses, ({ db }, { cursor }) => {
   const query = selectLicenses(db).where('status', '=', 'pending');
-  const rows = await paginateQuery(query, { columns: ['submittedAt', 'id'], direction: 'asc', cursor }).execute();
-  return toPage(
-    rows,
-    (row) => [row.submittedAt, row.id],
-    (row) => row,
-  );
+  return loadPage(query, { columns: ['submittedAt', 'id'], direction: 'asc', cursor }, (row) => row);
 });

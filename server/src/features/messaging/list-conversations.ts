@@ -3,11 +3,11 @@ import { messagingApi, type Conversation } from '@dental-shifts/domain/messaging
 import type { Page } from '@dental-shifts/domain/paging';
 import { sql, type Expression } from 'kysely';
 import { isConversationVisible } from '../../access/conversations';
-import { paginateQuery, toPage } from '../../core/paging';
+import { loadPage } from '../../core/paging';
 import { defineRoute, type RequestContext } from '../../core/route';
 import { selectShiftSummaries, toShiftSummary } from '../../views/shift-summary';
 
-async function loadConversationPage(
+function loadConversationPage(
   { db, actor, now }: RequestContext<'party'>,
   filter: Expression<boolean>,
   cursor?: string,
@@ -30,21 +30,12 @@ async function loadConversationPage(
     ])
     .where(isConversationVisible(actor))
     .where(filter);
-  const rows = await paginateQuery(query, {
-    columns: ['lastActivityAt', 'conversations.id'],
-    direction: 'desc',
-    cursor,
-  }).execute();
-  return toPage(
-    rows,
-    (row) => [row.lastActivityAt, row.conversationId],
-    (row) => ({
-      ...row,
-      id: row.conversationId,
-      shift: toShiftSummary(row, now),
-      lastActivityAt: row.lastActivityAt.toISOString(),
-    }),
-  );
+  return loadPage(query, { columns: ['lastActivityAt', 'conversations.id'], direction: 'desc', cursor }, (row) => ({
+    ...row,
+    id: row.conversationId,
+    shift: toShiftSummary(row, now),
+    lastActivityAt: row.lastActivityAt.toISOString(),
+  }));
 }
 
 export const listConversations = defineRoute(messagingApi.listConversations, (context, { cursor }) =>

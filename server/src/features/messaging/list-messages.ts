@@ -1,7 +1,7 @@
 import { messagingApi, type Message } from '@dental-shifts/domain/messaging/api';
 import { loadOwnConversation } from '../../access/conversations';
 import type { Row } from '../../core/database';
-import { paginateQuery, toPage } from '../../core/paging';
+import { loadPage } from '../../core/paging';
 import { defineRoute } from '../../core/route';
 
 /** Names each property, because socket frames do not pass through an output schema. */
@@ -14,7 +14,6 @@ export const listMessages = defineRoute(
   async ({ db, actor }, { conversationId, cursor }) => {
     await loadOwnConversation(db, actor, conversationId);
     const query = db.selectFrom('messages').selectAll().where('conversationId', '=', conversationId);
-    const rows = await paginateQuery(query, { columns: ['sentAt', 'id'], direction: 'desc', cursor }).execute();
-    return toPage(rows, (row) => [row.sentAt, row.id], toMessage);
+    return loadPage(query, { columns: ['sentAt', 'id'], direction: 'desc', cursor }, toMessage);
   },
 );

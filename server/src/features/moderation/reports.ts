@@ -3,7 +3,7 @@ import { createNotFoundError } from '@dental-shifts/domain/errors';
 import { moderationApi } from '@dental-shifts/domain/moderation/api';
 import { getParty, pairWithCounterpart } from '../../access/party';
 import type { Transaction } from '../../core/context';
-import { paginateQuery, toPage } from '../../core/paging';
+import { loadPage } from '../../core/paging';
 import { enforceRateLimit, type RateLimit } from '../../core/rate-limit';
 import { defineRoute } from '../../core/route';
 import { loadPartyNames } from '../../views/party-names';
@@ -30,7 +30,7 @@ export const reportCounterpart = defineRoute(
   },
 );
 
-export const listOpenReports = defineRoute(moderationApi.listOpenReports, async ({ db }, { cursor }) => {
+export const listOpenReports = defineRoute(moderationApi.listOpenReports, ({ db }, { cursor }) => {
   const query = db
     .selectFrom('reports')
     .innerJoin('offices', 'offices.id', 'reports.officeId')
@@ -38,20 +38,11 @@ export const listOpenReports = defineRoute(moderationApi.listOpenReports, async 
     .selectAll('reports')
     .select(['offices.name as officeName', 'ownerUserId', 'fullName as providerName'])
     .where('reports.closedAt', 'is', null);
-  const rows = await paginateQuery(query, {
-    columns: ['reports.createdAt', 'reports.id'],
-    direction: 'asc',
-    cursor,
-  }).execute();
-  return toPage(
-    rows,
-    (row) => [row.createdAt, row.id],
-    (row) => ({
-      ...row,
-      reportedUserId: row.reportedBy === 'office' ? row.providerId : row.ownerUserId,
-      createdAt: row.createdAt.toISOString(),
-    }),
-  );
+  return loadPage(query, { columns: ['reports.createdAt', 'reports.id'], direction: 'asc', cursor }, (row) => ({
+    ...row,
+    reportedUserId: row.reportedBy === 'office' ? row.providerId : row.ownerUserId,
+    createdAt: row.createdAt.toISOString(),
+  }));
 });
 
 export const closeReport = defineRoute(moderationApi.closeReport, ({ transact }, { reportId }) =>

@@ -1,11 +1,11 @@
 import { pingsApi } from '@dental-shifts/domain/pings/api';
 import { sql } from 'kysely';
-import { paginateQuery, toPage } from '../../core/paging';
+import { loadPage } from '../../core/paging';
 import { defineRoute } from '../../core/route';
 import { PROVIDER_ID, isBlockedPair } from '../../views/provider-conditions';
 import { selectShiftSummaries, toShiftSummary } from '../../views/shift-summary';
 
-export const listPings = defineRoute(pingsApi.listPings, async ({ db, actor, now }, { cursor }) => {
+export const listPings = defineRoute(pingsApi.listPings, ({ db, actor, now }, { cursor }) => {
   const query = selectShiftSummaries(db, actor)
     .innerJoin('pings', 'pings.shiftId', 'shifts.id')
     .innerJoin('providers', 'providers.id', 'pings.providerId')
@@ -24,16 +24,11 @@ export const listPings = defineRoute(pingsApi.listPings, async ({ db, actor, now
     )
     .where('pings.officeId', '=', actor.officeId)
     .where((eb) => eb.not(isBlockedPair(PROVIDER_ID, actor.officeId)));
-  const rows = await paginateQuery(query, { columns: ['sentAt', 'pings.id'], direction: 'desc', cursor }).execute();
-  return toPage(
-    rows,
-    (row) => [row.sentAt, row.pingId],
-    (row) => ({
-      ...row,
-      id: row.pingId,
-      status: row.pingStatus,
-      shift: toShiftSummary(row, now),
-      sentAt: row.sentAt.toISOString(),
-    }),
-  );
+  return loadPage(query, { columns: ['sentAt', 'pings.id'], direction: 'desc', cursor }, (row) => ({
+    ...row,
+    id: row.pingId,
+    status: row.pingStatus,
+    shift: toShiftSummary(row, now),
+    sentAt: row.sentAt.toISOString(),
+  }));
 });

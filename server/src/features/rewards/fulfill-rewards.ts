@@ -1,11 +1,11 @@
 import { createNotFoundError } from '@dental-shifts/domain/errors';
 import { SHIFTS_PER_REWARD, rewardsApi } from '@dental-shifts/domain/rewards/api';
 import { sql, type NotNull } from 'kysely';
-import { paginateQuery, toPage } from '../../core/paging';
+import { loadPage } from '../../core/paging';
 import { defineRoute } from '../../core/route';
 import { notifyUser } from '../notifications/notify';
 
-export const listRequestedRewards = defineRoute(rewardsApi.listRequestedRewards, async ({ db }, { cursor }) => {
+export const listRequestedRewards = defineRoute(rewardsApi.listRequestedRewards, ({ db }, { cursor }) => {
   const shifts = sql<{ localDate: string; officeName: string }[]>`to_json(ARRAY(
     SELECT json_build_object('localDate', shifts.local_date, 'officeName', offices.name)
     FROM bookings JOIN shifts ON shifts.id = bookings.shift_id JOIN offices ON offices.id = bookings.office_id
@@ -22,16 +22,7 @@ export const listRequestedRewards = defineRoute(rewardsApi.listRequestedRewards,
     .where('status', '=', 'requested')
     .where('deletedAt', 'is', null)
     .$narrowType<{ requestedAt: NotNull }>();
-  const rows = await paginateQuery(query, {
-    columns: ['requestedAt', 'rewards.id'],
-    direction: 'asc',
-    cursor,
-  }).execute();
-  return toPage(
-    rows,
-    (row) => [row.requestedAt, row.id],
-    (row) => row,
-  );
+  return loadPage(query, { columns: ['requestedAt', 'rewards.id'], direction: 'asc', cursor }, (row) => row);
 });
 
 export const markRewardSent = defineRoute(rewardsApi.markRewardSent, ({ transact }, { rewardId }) =>

@@ -1,41 +1,32 @@
 import { createNotFoundError } from '@dental-shifts/domain/errors';
-import type { Page } from '@dental-shifts/domain/paging';
 import { supportApi } from '@dental-shifts/domain/support/api';
 import { getRequester, isOwnedBy, isReadableBy } from '../../access/requester';
 import type { Row } from '../../core/database';
-import { paginateQuery, toPage } from '../../core/paging';
+import { loadPage } from '../../core/paging';
 import { defineRoute } from '../../core/route';
 
-function toTicketPage<Ticket extends Row<'tickets'>>(
-  rows: Ticket[],
-): Page<Omit<Ticket, 'updatedAt'> & { updatedAt: string }> {
-  return toPage(
-    rows,
-    (row) => [row.updatedAt, row.id],
-    (row) => ({ ...row, updatedAt: row.updatedAt.toISOString() }),
-  );
+function toTicketSummary<Ticket extends Row<'tickets'>>(
+  ticket: Ticket,
+): Omit<Ticket, 'updatedAt'> & { updatedAt: string } {
+  return { ...ticket, updatedAt: ticket.updatedAt.toISOString() };
 }
 
-export const listTickets = defineRoute(supportApi.listTickets, async (context, { cursor }) => {
+export const listTickets = defineRoute(supportApi.listTickets, (context, { cursor }) => {
   const query = context.db
     .selectFrom('tickets')
     .selectAll()
     .where(isOwnedBy(getRequester(context)));
-  return toTicketPage(
-    await paginateQuery(query, { columns: ['updatedAt', 'id'], direction: 'desc', cursor }).execute(),
-  );
+  return loadPage(query, { columns: ['updatedAt', 'id'], direction: 'desc', cursor }, toTicketSummary);
 });
 
-export const listAllTickets = defineRoute(supportApi.listAllTickets, async ({ db }, { status, cursor }) => {
+export const listAllTickets = defineRoute(supportApi.listAllTickets, ({ db }, { status, cursor }) => {
   const query = db
     .selectFrom('tickets')
     .leftJoin('users', 'users.id', 'tickets.ownerUserId')
     .selectAll('tickets')
     .select(({ fn }) => fn.coalesce('email', 'guestEmail').as('email'))
     .where('status', '=', status);
-  return toTicketPage(
-    await paginateQuery(query, { columns: ['updatedAt', 'tickets.id'], direction: 'asc', cursor }).execute(),
-  );
+  return loadPage(query, { columns: ['updatedAt', 'tickets.id'], direction: 'asc', cursor }, toTicketSummary);
 });
 
 export const getTicket = defineRoute(supportApi.getTicket, async (context, { ticketId }) => {
@@ -53,8 +44,7 @@ export const getTicket = defineRoute(supportApi.getTicket, async (context, { tic
     .orderBy('id')
     .execute();
   return {
-    ...ticket,
-    updatedAt: ticket.updatedAt.toISOString(),
+    ...toTicketSummary(ticket),
     messages: messages.map((message) => ({ ...message, sentAt: message.sentAt.toISOString() })),
   };
 });
