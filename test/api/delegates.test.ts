@@ -1,14 +1,19 @@
 import { authApi } from '@dental-shifts/domain/auth/api';
+import { bookingsApi } from '@dental-shifts/domain/bookings/api';
 import { delegatesApi } from '@dental-shifts/domain/delegates/api';
 import { DAY_MS } from '@dental-shifts/domain/duration';
 import { messagingApi } from '@dental-shifts/domain/messaging/api';
+import { moderationApi } from '@dental-shifts/domain/moderation/api';
 import { shiftsApi } from '@dental-shifts/domain/shifts/api';
+import { supportApi } from '@dental-shifts/domain/support/api';
 import { expect } from 'vitest';
 import { AUSTIN_ADDRESS, SAMPLE_PASSWORD, type OfficeAccount } from '../../dev/fixtures/accounts';
+import { bookShift, postShift } from '../../dev/fixtures/shifts';
+import { setAustinTime } from '../support/booking-steps';
 import { openConversation } from '../support/conversations';
 import { createUniqueEmail, signIn } from '../support/credentials';
 import { test } from '../support/shared-server-test';
-import type { TestServer } from '../support/test-server';
+import { TODAY, type TestServer } from '../support/test-server';
 
 async function sendInvite(server: TestServer, office: OfficeAccount, email = createUniqueEmail()) {
   const { inviteId } = await office.call(delegatesApi.inviteDelegate, { email });
@@ -121,6 +126,36 @@ test("a removed delegate's shifts and messages stay with the office", async ({ s
   expect(await office.call(messagingApi.listMessages, { conversationId })).toMatchObject({
     items: [{ body: 'Park in the back' }],
   });
+});
+
+test("a removed delegate's open dispute passes to the owner", async ({ server, office, provider }) => {
+  const delegate = await server.createDelegate(office);
+  const bookingId = await bookShift(office, provider, await postShift(office, TODAY));
+  setAustinTime(server, TODAY, '09:00');
+  const { ticketId } = await delegate.call(bookingsApi.reportProblem, { bookingId, body: 'Nobody came' });
+
+  await office.call(delegatesApi.removeDelegate, { delegateId: delegate.id });
+
+  expect(await office.call(supportApi.getTicket, { ticketId })).toMatchObject({ messages: [{ body: 'Nobody came' }] });
+});
+
+test("a removed delegate's own ticket is deleted", async ({ server, office }) => {
+  const delegate = await server.createDelegate(office);
+  const { ticketId } = await delegate.call(supportApi.createTicket, { subject: 'Private', body: 'A question' });
+
+  await office.call(delegatesApi.removeDelegate, { delegateId: delegate.id });
+
+  await expect(server.staff.call(supportApi.getTicket, { ticketId })).rejects.toMatchObject({ code: 'notFound' });
+});
+
+test("a removed delegate's report stays open for staff", async ({ server, office, provider }) => {
+  const delegate = await server.createDelegate(office);
+  await delegate.call(moderationApi.reportCounterpart, { counterpartId: provider.id, body: 'Unsafe conduct' });
+
+  await office.call(delegatesApi.removeDelegate, { delegateId: delegate.id });
+
+  const { items } = await server.staff.call(moderationApi.listOpenReports, {});
+  expect(items).toMatchObject([{ reportedUserId: provider.id, body: 'Unsafe conduct' }]);
 });
 
 test('a removed delegate can be invited again', async ({ server, office }) => {

@@ -56,6 +56,15 @@ export const closeReport = defineRoute(moderationApi.closeReport, ({ transact },
   }),
 );
 
+export async function transferOpenReports(tx: Transaction, fromUserId: string, toUserId: string): Promise<void> {
+  await tx.db
+    .updateTable('reports')
+    .set({ reporterId: toUserId })
+    .where('reporterId', '=', fromUserId)
+    .where('closedAt', 'is', null)
+    .execute();
+}
+
 /** Deletes the reports by the user, and those about them or the office that they own, whose text can name them. */
 export async function eraseReports(tx: Transaction, userId: string): Promise<void> {
   const ownOfficeId = tx.db.selectFrom('offices').select('id').where('ownerUserId', '=', userId);
