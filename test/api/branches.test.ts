@@ -1,5 +1,6 @@
 import { marketplaceApi } from '@dental-shifts/domain/marketplace/api';
 import { officesApi } from '@dental-shifts/domain/offices/api';
+import { pingsApi } from '@dental-shifts/domain/pings/api';
 import { shiftsApi } from '@dental-shifts/domain/shifts/api';
 import { expect } from 'vitest';
 import { AUSTIN_ADDRESS, type OfficeAccount } from '../../dev/fixtures/accounts';
@@ -109,6 +110,15 @@ test("a distant move withdraws the applications to the branch's open shifts", as
   expect(await provider.call(marketplaceApi.getShift, { shiftId })).toMatchObject({
     application: { status: 'withdrawn', endReason: 'shiftChanged' },
   });
+});
+
+test("a move to another state ends the pings for the branch's open shifts", async ({ office, provider }) => {
+  const shiftId = await postShift(office, NEXT_MONDAY);
+  await office.call(pingsApi.sendPings, { shiftId, providerIds: [provider.id] });
+
+  await editFirstBranch(office, { address: { street: '5 Example Pl', city: 'Tulsa', state: 'OK', zip: '74103' } });
+
+  expect(await office.call(pingsApi.listPings, {})).toMatchObject({ items: [{ status: 'ignored' }] });
 });
 
 test('an open shift keeps its clock times when its branch changes time zone', async ({ office }) => {

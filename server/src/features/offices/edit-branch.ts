@@ -12,6 +12,7 @@ import { withdrawApplicationsAfterEdit } from '../applications/revise-applicatio
 import { lockUnfinishedShifts } from '../bookings/unfinished-shifts';
 import { requestCalendarSync } from '../calendar/request-sync';
 import { notifyUser } from '../notifications/notify';
+import { ignoreUnansweredPings } from '../pings/resolve-pings';
 import { toBranchColumns, toInstants } from '../shifts/derived-columns';
 import { updateShift } from '../shifts/transitions';
 import { resolveBranchValues } from './branch-values';
@@ -44,6 +45,7 @@ async function updateFutureShifts(tx: Transaction, before: Row<'branches'>, afte
       ...toBranchColumns(after),
       ...toInstants({ ...shift, timeZone: after.timeZone }, shift),
     });
+    if (moved.state !== shift.state) await ignoreUnansweredPings(tx, shift.id);
     if (isDistant) await withdrawApplicationsAfterEdit(tx, moved);
     if (booking)
       await notifyUser(tx, booking.providerId, {
