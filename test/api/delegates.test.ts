@@ -1,5 +1,6 @@
 import { authApi } from '@dental-shifts/domain/auth/api';
 import { bookingsApi } from '@dental-shifts/domain/bookings/api';
+import { getUserChannel } from '@dental-shifts/domain/channels';
 import { delegatesApi } from '@dental-shifts/domain/delegates/api';
 import { DAY_MS } from '@dental-shifts/domain/duration';
 import { messagingApi } from '@dental-shifts/domain/messaging/api';
@@ -13,6 +14,7 @@ import { setAustinTime } from '../support/booking-steps';
 import { openConversation } from '../support/conversations';
 import { createUniqueEmail, signIn } from '../support/credentials';
 import { test } from '../support/shared-server-test';
+import { connectSocket } from '../support/socket-client';
 import { TODAY, type TestServer } from '../support/test-server';
 
 async function sendInvite(server: TestServer, office: OfficeAccount, email = createUniqueEmail()) {
@@ -36,6 +38,16 @@ test('an invite link creates a delegate with no code', async ({ server, office }
     delegates: [{ id: user.id, email: invite.email }],
     invites: [],
   });
+});
+
+test("an accepted invite tells the owner's device to refresh", async ({ server, office }) => {
+  const invite = await sendInvite(server, office);
+  const socket = await connectSocket(server.url, office.token);
+  await socket.subscribeToChannel(getUserChannel(office.id));
+
+  await acceptInvite(server, invite);
+
+  expect(await socket.waitForFrame('refresh')).toEqual({ type: 'refresh' });
 });
 
 test("opening an invite shows the office's address without spending it", async ({ server, office }) => {

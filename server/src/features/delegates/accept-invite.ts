@@ -5,6 +5,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { listBranches } from '../../access/branches';
 import { lockOpenOffice } from '../../access/offices';
 import type { Reader } from '../../core/context';
+import { publishEvent } from '../../core/events';
 import { defineRoute } from '../../core/route';
 import { hashText } from '../../core/secrets';
 import { hashPassword } from '../auth/passwords';
@@ -53,6 +54,7 @@ export const acceptInvite = defineRoute(delegatesApi.acceptInvite, async (contex
         .returning('id')
         .executeTakeFirstOrThrow(createInvalidInviteError);
       const userId = await createUser(tx, { kind: 'delegate', email, passwordHash, officeId });
+      await publishEvent(tx, { type: 'dataChanged', userId: null, officeId });
       return createSession(tx, userId, { isPersistent: true });
     },
     { isReplayable: false },
