@@ -1,17 +1,23 @@
 import { addDays, listDates } from '@dental-shifts/domain/local-date';
 import { officesApi } from '@dental-shifts/domain/offices/api';
 import { PAGE_SIZE } from '@dental-shifts/domain/paging';
+import { pingsApi } from '@dental-shifts/domain/pings/api';
+import { ratingsApi } from '@dental-shifts/domain/ratings/api';
 import { shiftsApi } from '@dental-shifts/domain/shifts/api';
 import { expect } from 'vitest';
 import { AUSTIN_ADDRESS, type OfficeAccount } from '../../dev/fixtures/accounts';
 import { applyToShift, bookShift, postSeries, postShift } from '../../dev/fixtures/shifts';
-import { runSweepsAt } from '../support/booking-steps';
+import { bookSeries, runSweepsAt, setAustinTime } from '../support/booking-steps';
 import { cancelAsOffice, pickIds, sharedServerTest as test } from '../support/booking-test';
-import { TODAY, TOMORROW } from '../support/test-server';
+import { NEXT_MONDAY, TODAY, TOMORROW } from '../support/test-server';
 
 async function listShifts(office: OfficeAccount, list: 'open' | 'booked' | 'past', branchId?: string) {
   const { items } = await office.call(shiftsApi.listOfficeShifts, { list, branchId });
   return items;
+}
+
+function listOpenGroups(office: OfficeAccount, cursor?: string) {
+  return office.call(shiftsApi.listOfficeShifts, { list: 'open', groupBy: 'series', cursor });
 }
 
 test('each shift is in the list for its status, and an expired one is in none', async ({
@@ -51,4 +57,72 @@ test('the open list pages in date order', async ({ office }) => {
 
   expect(pickIds([...firstPage.items, ...lastPage.items])).toEqual(shiftIds);
   expect(lastPage.nextCursor).toBeNull();
+});
+
+test('a grouped series is listed once, under its first date that is still open', async ({
+  server,
+  office,
+  provider,
+}) => {
+  const [, bookedId, firstOpenId] = await postSeries(office, listDates(TODAY, '2027-03-05'));
+  await bookShift(office, provider, bookedId!);
+  const singleId = await postShift(office, '2027-03-04');
+
+  setAustinTime(server, TODAY, '17:00');
+
+  expect((await listOpenGroups(office)).items).toMatchObject([
+    { id: firstOpenId, laterDateCount: 2 },
+    { id: singleId, laterDateCount: 0 },
+  ]);
+});
+
+test('a grouped series is not repeated on a later page', async ({ office }) => {
+  const [seriesShiftId] = await postSeries(office, [TODAY, '2027-04-30']);
+  const singleIds = await Promise.all(
+    listDates(TOMORROW, addDays(TODAY, PAGE_SIZE)).map((date) => postShift(office, date)),
+  );
+
+  const firstPage = await listOpenGroups(office);
+  const lastPage = await listOpenGroups(office, firstPage.nextCursor!);
+
+  expect(pickIds([...firstPage.items, ...lastPage.items])).toEqual([seriesShiftId, ...singleIds]);
+});
+
+test('a grouped series counts each applicant and pinged provider of any date once', async ({
+  server,
+  office,
+  provider,
+}) => {
+  const [, ...laterIds] = await postSeries(office, listDates(TOMORROW, '2027-03-04'));
+  const pingedProvider = await server.createProvider();
+  for (const shiftId of laterIds) {
+    await applyToShift(provider, shiftId);
+    await office.call(pingsApi.sendPings, { shiftId, providerIds: [pingedProvider.id] });
+  }
+
+  expect((await listOpenGroups(office)).items).toMatchObject([{ applicantCount: 1, pingCount: 1 }]);
+});
+
+test('booked shifts are never grouped', async ({ office, provider }) => {
+  const shiftIds = await bookSeries(office, provider, [TOMORROW, NEXT_MONDAY]);
+
+  const { items } = await office.call(shiftsApi.listOfficeShifts, { list: 'booked', groupBy: 'series' });
+
+  expect(pickIds(items)).toEqual(shiftIds);
+});
+
+test('a completed shift needs a rating until the office gives its own', async ({
+  server,
+  office,
+  provider,
+  bookingId,
+}) => {
+  await cancelAsOffice(office, await postShift(office, TOMORROW));
+  await runSweepsAt(server, NEXT_MONDAY, '19:00');
+
+  await provider.call(ratingsApi.rateCounterpart, { bookingId, stars: 5 });
+  expect(await listShifts(office, 'past')).toMatchObject([{ needsRating: true }, { needsRating: false }]);
+
+  await office.call(ratingsApi.rateCounterpart, { bookingId, stars: 5 });
+  expect(await listShifts(office, 'past')).toMatchObject([{ needsRating: false }, { needsRating: false }]);
 });

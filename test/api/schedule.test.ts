@@ -4,7 +4,7 @@ import { scheduleApi } from '@dental-shifts/domain/schedule/api';
 import { expect } from 'vitest';
 import { type Account } from '../../dev/fixtures/accounts';
 import { applyToShift, bookShift, postSeries, postShift } from '../../dev/fixtures/shifts';
-import { setAustinTime } from '../support/booking-steps';
+import { bookSeries, setAustinTime } from '../support/booking-steps';
 import { cancelAsProvider, pickIds, sharedServerTest as test } from '../support/booking-test';
 import { TODAY } from '../support/test-server';
 
@@ -57,4 +57,22 @@ test('the upcoming lists separate bookings, applications and pings that have not
   expect(await listUpcomingIds(provider, 'booked')).toEqual([bookedId]);
   expect(await listUpcomingIds(provider, 'applied')).toEqual([appliedId]);
   expect(await listUpcomingIds(provider, 'pinged')).toEqual([pingedId]);
+});
+
+test('a grouped series represents only the dates that the provider applied to', async ({ office, provider }) => {
+  const [, firstAppliedId, , lastAppliedId] = await postSeries(office, listDates(TODAY, '2027-03-05'));
+  await applyToShift(provider, firstAppliedId!);
+  await applyToShift(provider, lastAppliedId!);
+
+  const { items } = await provider.call(scheduleApi.listUpcomingShifts, { list: 'applied', groupBy: 'series' });
+
+  expect(items).toMatchObject([{ id: firstAppliedId, laterDateCount: 1 }]);
+});
+
+test('bookings are never grouped', async ({ office, provider }) => {
+  await bookSeries(office, provider, ['2027-03-02', '2027-03-03']);
+
+  const { items } = await provider.call(scheduleApi.listUpcomingShifts, { list: 'booked', groupBy: 'series' });
+
+  expect(items).toMatchObject([{ laterDateCount: 0 }, { laterDateCount: 0 }]);
 });

@@ -1,9 +1,9 @@
 import { listDates } from '@dental-shifts/domain/local-date';
 import { expect } from '@playwright/test';
 import { applyToShift, bookShift, postSeries, postShift } from '../../dev/fixtures/shifts';
-import { getShiftCards } from './support/booking-locators';
+import { getDateCheckbox, getShiftCards } from './support/booking-locators';
 import { test } from './support/booking-test';
-import { getButton, getToast } from './support/locators';
+import { getButton, getScreen, getSheet, getToast } from './support/locators';
 
 const MAX_MOUNTED_ROW_COUNT = 25;
 
@@ -60,7 +60,7 @@ test('a series is one card in My Schedule, from which a weekday can be withdrawn
   const shiftIds = await postSeries(office, listDates('2027-03-08', '2027-03-31'));
   await Promise.all(shiftIds.map((shiftId) => applyToShift(provider, shiftId)));
   const page = await openApp(provider, '/schedule');
-  await expect(getShiftCards(page)).toHaveText([/23 more dates/]);
+  await expect(getShiftCards(page)).toHaveText([/Mar 8 · .*23 more dates/]);
 
   await getShiftCards(page).click();
   await getButton(page, 'Withdraw').click();
@@ -69,4 +69,33 @@ test('a series is one card in My Schedule, from which a weekday can be withdrawn
   await getButton(page, 'Back').click();
 
   await expect(getShiftCards(page)).toHaveText([/19 more dates/]);
+});
+
+test('a series is one card on the Dashboard, and Select reaches each of its dates', async ({ office, openApp }) => {
+  await postSeries(office, listDates('2027-03-08', '2027-03-31'));
+  const page = await openApp(office);
+  await expect(getShiftCards(page)).toHaveText([/23 more dates/]);
+
+  await getButton(page, 'Select').click();
+  await getDateCheckbox(page, 'Tuesday, March 9').click();
+  await getButton(page, 'Delete').click();
+  await getButton(page, 'Delete 1 shift').click();
+
+  await expect(getShiftCards(page)).toHaveText([/22 more dates/]);
+});
+
+test('applying to a series without a license for its state leads to the license form', async ({
+  server,
+  office,
+  openApp,
+}) => {
+  await postSeries(office, ['2027-03-08', '2027-03-09']);
+  const page = await openApp(await server.createProvider({ license: { state: 'OK' } }));
+  await getShiftCards(page).click();
+  await getButton(page, /^See all dates/).click();
+
+  await getButton(page, 'Apply to 2 dates').click();
+  await getButton(getSheet(page), 'Add license').click();
+
+  await expect(getButton(getScreen(page), /Texas/)).toBeVisible();
 });

@@ -3,6 +3,7 @@ import { defineEndpoint } from '../endpoint';
 import { localDateSchema } from '../local-date';
 import { providerShiftSchema } from '../marketplace/api';
 import { createPageSchema, pageInput } from '../paging';
+import { groupingInput, groupingOutput } from '../shifts/series-grouping';
 
 const scheduleListSchema = z.enum(['booked', 'applied', 'pinged']);
 
@@ -22,7 +23,7 @@ export const scheduleApi = {
     path: '/schedule/upcoming',
     summary: 'List the shifts still to come that the provider is booked for, has applied to or was pinged for',
     access: 'provider',
-    input: pageInput.extend({ list: scheduleListSchema }),
-    output: createPageSchema(providerShiftSchema),
+    input: pageInput.extend({ ...groupingInput, list: scheduleListSchema }),
+    output: createPageSchema(providerShiftSchema.extend(groupingOutput)),
   }),
 };

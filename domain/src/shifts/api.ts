@@ -7,6 +7,7 @@ import { providerSummarySchema } from '../providers/provider-summary';
 import { roleSchema } from '../roles';
 import { batchOutput, createBatchSchema, shiftIdInput, shiftVersionInput } from './batch';
 import { checkPosting, postingSchema, shiftDatesSchema } from './posting';
+import { groupingInput, groupingOutput } from './series-grouping';
 import { shiftSummarySchema } from './shift-summary';
 
 const dashboardListSchema = z.enum(['open', 'booked', 'past']);
@@ -14,9 +15,13 @@ const dashboardListSchema = z.enum(['open', 'booked', 'past']);
 export type DashboardList = z.infer<typeof dashboardListSchema>;
 
 const officeShiftSchema = shiftSummarySchema.extend({
+  ...groupingOutput,
+  /** This and `pingCount` count each provider once, over all the dates that the item represents. */
   applicantCount: z.number(),
   pingCount: z.number(),
   bookedProviderName: z.string().nullable(),
+  /** The shift was worked, and the office has not rated the provider yet. */
+  needsRating: z.boolean(),
 });
 
 export type OfficeShift = z.infer<typeof officeShiftSchema>;
@@ -80,7 +85,7 @@ export const shiftsApi = {
     path: '/shifts',
     summary: "List the office's open, booked or past shifts",
     access: 'office',
-    input: pageInput.extend({ ...branchFilter, list: dashboardListSchema }),
+    input: pageInput.extend({ ...branchFilter, ...groupingInput, list: dashboardListSchema }),
     output: createPageSchema(officeShiftSchema),
   }),
   countOfficeShifts: defineEndpoint({

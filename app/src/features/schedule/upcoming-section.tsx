@@ -1,4 +1,3 @@
-import type { ProviderShift } from '@dental-shifts/domain/marketplace/api';
 import { scheduleApi, type ScheduleList } from '@dental-shifts/domain/schedule/api';
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../core/navigation';
@@ -10,7 +9,6 @@ import { QueryView } from '../../ui/query-view';
 import { Hint, SectionTitle } from '../../ui/text';
 import { ProviderShiftCard } from '../shift-cards/provider-shift-card';
 import { LaterDatesBadge } from '../shift-cards/shift-badges';
-import { useCollapsedSeries } from '../shift-cards/use-collapsed-series';
 
 interface UpcomingSectionProps {
   list: ScheduleList;
@@ -21,25 +19,22 @@ interface UpcomingSectionProps {
 
 export function UpcomingSection({ list, title, emptyText }: UpcomingSectionProps): ReactNode {
   const navigation = useAppNavigation();
-  const query = usePagedQuery(scheduleApi.listUpcomingShifts, { list });
-  // Bookings are an agenda, so each keeps its own card.
-  const { collapsedQuery, listLaterShifts } = useCollapsedSeries(query, list === 'applied');
+  // Bookings and invitations are handled one date at a time, so each keeps its own card.
+  const groupBy = list === 'applied' ? 'series' : undefined;
+  const query = usePagedQuery(scheduleApi.listUpcomingShifts, { list, groupBy });
   if (!emptyText && !query.data?.length) return null;
-
-  function renderShift(shift: ProviderShift): ReactNode {
-    const laterDateCount = listLaterShifts(shift).length;
-    return (
-      <ProviderShiftCard key={shift.id} shift={shift} opensSeries={laterDateCount > 0}>
-        <LaterDatesBadge count={laterDateCount} isLowerBound={query.hasNextPage} />
-      </ProviderShiftCard>
-    );
-  }
 
   return (
     <Stack role="group" aria-label={title}>
       <SectionTitle>{title}</SectionTitle>
-      <QueryView query={collapsedQuery} skeletonCount={1}>
-        {(shifts) => shifts.map(renderShift)}
+      <QueryView query={query} skeletonCount={1}>
+        {(shifts) =>
+          shifts.map((shift) => (
+            <ProviderShiftCard key={shift.id} shift={shift} opensSeries={shift.laterDateCount > 0}>
+              <LaterDatesBadge count={shift.laterDateCount} />
+            </ProviderShiftCard>
+          ))
+        }
       </QueryView>
       {query.data?.length === 0 && (
         <Card style={{ paddingVertical: 8 }}>

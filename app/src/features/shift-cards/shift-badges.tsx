@@ -28,16 +28,8 @@ export function ShiftStatusBadge({
   return <Badge {...STATUS_BADGES[status]} />;
 }
 
-/** `isLowerBound` is for a list whose later pages may hold more dates. */
-export function LaterDatesBadge({ count, isLowerBound }: { count: number; isLowerBound?: boolean }): ReactNode {
-  if (count === 0) return null;
-  return (
-    <Badge
-      tone="accent"
-      icon="repeat"
-      label={isLowerBound ? `${count}+ more dates` : formatCount(count, 'more date')}
-    />
-  );
+export function LaterDatesBadge({ count }: { count: number }): ReactNode {
+  return count > 0 && <Badge tone="accent" icon="repeat" label={formatCount(count, 'more date')} />;
 }
 
 function ApplicationBadge({ application }: Pick<ProviderShift, 'application'>): ReactNode {

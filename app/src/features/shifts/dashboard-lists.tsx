@@ -8,12 +8,10 @@ import { Row, Stack } from '../../ui/layout';
 import { PagedList } from '../../ui/paged-list';
 import { useIsSplit } from '../../ui/theme';
 import { useBatchReport } from '../shift-cards/use-batch-report';
-import { useCollapsedSeries } from '../shift-cards/use-collapsed-series';
 import { BulkDeleteBar } from './bulk-delete-bar';
+import { DashboardPane, getCardTarget, usePaneTarget, type CardTarget } from './dashboard-pane';
 import { DashboardTabs, type DashboardTabsProps } from './dashboard-tabs';
 import { OfficeShiftCard } from './office-shift-card';
-import { OfficeShiftPane } from './office-shift-screen';
-import { SeriesPane } from './series-screen';
 
 const EMPTY_STATES: Record<DashboardList, EmptyStateProps> = {
   open: {
@@ -29,33 +27,6 @@ const EMPTY_STATES: Record<DashboardList, EmptyStateProps> = {
   past: { icon: 'clock', title: 'No past shifts yet', message: 'Completed and cancelled shifts are kept here.' },
 };
 
-/** What a card opens: its series when it has `seriesId`, else its shift. */
-interface CardTarget {
-  shiftId: string;
-  seriesId: string | null;
-}
-
-/** The side pane's content. Once shown it stays, so that a live update cannot swap it under the pointer. */
-function usePaneTarget(
-  listKey: string,
-  defaultTarget: CardTarget | undefined,
-  initialShiftId: string | undefined,
-): [CardTarget | undefined, (target: CardTarget) => void] {
-  const [shown, setShown] = useState<{ listKey: string; target: CardTarget } | null>(
-    initialShiftId ? { listKey, target: { shiftId: initialShiftId, seriesId: null } } : null,
-  );
-  if (shown?.listKey !== listKey && defaultTarget) setShown({ listKey, target: defaultTarget });
-  return [shown?.listKey === listKey ? shown.target : undefined, (target) => setShown({ listKey, target })];
-}
-
-function renderPane({ shiftId, seriesId }: CardTarget): ReactNode {
-  return seriesId ? (
-    <SeriesPane key={seriesId} seriesId={seriesId} />
-  ) : (
-    <OfficeShiftPane key={shiftId} shiftId={shiftId} />
-  );
-}
-
 interface DashboardListsProps extends Pick<DashboardTabsProps, 'counts'> {
   branchId: string | undefined;
   /** The shift to show in the side pane first, such as one that was just posted. */
@@ -69,18 +40,14 @@ export function DashboardLists({ branchId, counts, initialShiftId }: DashboardLi
   // Whole shifts, not ids: one that is booked meanwhile leaves the list, and its refusal must still be reported.
   const [checkedShifts, setCheckedShifts] = useState<OfficeShift[] | null>(null);
   const [reportCard, reportBatch] = useBatchReport();
-  const query = usePagedQuery(shiftsApi.listOfficeShifts, { branchId, list });
-  const { collapsedQuery, listLaterShifts } = useCollapsedSeries(query, list === 'open' && !checkedShifts);
+  const groupBy = checkedShifts ? undefined : 'series';
+  const query = usePagedQuery(shiftsApi.listOfficeShifts, { branchId, list, groupBy });
   const firstShift = query.data?.[0];
   const [paneTarget, showInPane] = usePaneTarget(
     `${branchId ?? ''}:${list}`,
-    firstShift && getTarget(firstShift),
+    firstShift && getCardTarget(firstShift),
     initialShiftId,
   );
-
-  function getTarget(shift: OfficeShift): CardTarget {
-    return { shiftId: shift.id, seriesId: listLaterShifts(shift).length > 0 ? shift.seriesId : null };
-  }
 
   function openTarget(target: CardTarget): void {
     if (isSplit) showInPane(target);
@@ -98,11 +65,9 @@ export function DashboardLists({ branchId, counts, initialShiftId }: DashboardLi
     return (
       <OfficeShiftCard
         shift={shift}
-        laterShifts={listLaterShifts(shift)}
-        hasUnloadedPages={query.hasNextPage}
         showsBranch={!branchId}
         isHighlighted={isSplit && isInPane}
-        onPress={() => openTarget(getTarget(shift))}
+        onPress={() => openTarget(getCardTarget(shift))}
       />
     );
   }
@@ -137,7 +102,7 @@ export function DashboardLists({ branchId, counts, initialShiftId }: DashboardLi
         </Row>
         {checkedShifts && (
           <BulkDeleteBar
-            shifts={query.data ?? []}
+            query={query}
             checkedShifts={checkedShifts}
             onChange={setCheckedShifts}
             reportBatch={reportBatch}
@@ -146,13 +111,13 @@ export function DashboardLists({ branchId, counts, initialShiftId }: DashboardLi
         {reportCard}
         <PagedList
           key={list}
-          query={collapsedQuery}
+          query={query}
           getKey={({ id }) => id}
           renderItem={checkedShifts ? renderCheckbox : renderCard}
           empty={EMPTY_STATES[list]}
         />
       </Stack>
-      {isSplit && paneTarget && renderPane(paneTarget)}
+      {isSplit && paneTarget && <DashboardPane {...paneTarget} />}
     </Row>
   );
 }

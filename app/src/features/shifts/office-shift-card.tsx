@@ -15,21 +15,13 @@ import { DateTile } from '../shift-cards/date-tile';
 import { formatShiftHours } from '../shift-cards/format-shift-hours';
 import { LaterDatesBadge, ShiftStatusBadge } from '../shift-cards/shift-badges';
 
-function InterestBadge({ shifts }: { shifts: OfficeShift[] }): ReactNode {
-  const applicantCount = Math.max(...shifts.map((shift) => shift.applicantCount));
-  const pingCount = Math.max(...shifts.map((shift) => shift.pingCount));
-  if (applicantCount === 0) return <Badge label={pingCount > 0 ? `${pingCount} pinged` : 'No applicants yet'} />;
-
-  // The counts of several dates do not say how many people applied.
-  const label = shifts.length > 1 ? 'Has applicants' : formatCount(applicantCount, 'applicant');
-  return <Badge tone="accent" label={label} />;
+function ApplicantCountBadge({ shift: { applicantCount, pingCount } }: { shift: OfficeShift }): ReactNode {
+  if (applicantCount > 0) return <Badge tone="accent" label={formatCount(applicantCount, 'applicant')} />;
+  return <Badge label={pingCount > 0 ? `${pingCount} pinged` : 'No applicants yet'} />;
 }
 
 interface OfficeShiftCardProps {
   shift: OfficeShift;
-  /** The later dates of a series that the card also represents. */
-  laterShifts?: OfficeShift[];
-  hasUnloadedPages?: boolean;
   showsBranch: boolean;
   isHighlighted?: boolean;
   /** Makes the card a checkbox. */
@@ -37,21 +29,15 @@ interface OfficeShiftCardProps {
   onPress: () => void;
 }
 
-export function OfficeShiftCard({
-  shift,
-  laterShifts = [],
-  hasUnloadedPages,
-  showsBranch,
-  isChecked,
-  ...card
-}: OfficeShiftCardProps): ReactNode {
+export function OfficeShiftCard({ shift, showsBranch, isChecked, ...card }: OfficeShiftCardProps): ReactNode {
   const isWide = useIsWide();
   const badges = (
     <>
       <ShiftStatusBadge shift={shift} />
-      {shift.status === 'open' && <InterestBadge shifts={[shift, ...laterShifts]} />}
-      {shift.seriesId !== null && laterShifts.length === 0 && <Badge icon="repeat" label="Series" />}
-      <LaterDatesBadge count={laterShifts.length} isLowerBound={hasUnloadedPages} />
+      {shift.status === 'open' && <ApplicantCountBadge shift={shift} />}
+      {shift.needsRating && <Badge tone="warning" icon="star" label="Not rated yet" />}
+      {shift.seriesId !== null && shift.laterDateCount === 0 && <Badge icon="repeat" label="Series" />}
+      <LaterDatesBadge count={shift.laterDateCount} />
     </>
   );
   return (

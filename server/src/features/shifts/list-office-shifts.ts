@@ -5,6 +5,7 @@ import type { Database } from '../../core/database';
 import type { DB } from '../../core/database-types';
 import { paginateQuery, toPage, type PageOrder } from '../../core/paging';
 import { defineRoute } from '../../core/route';
+import { SINGLE_SHIFT_GROUP, buildSeriesGroup } from '../../views/shift-group';
 import { isShiftOpen } from '../../views/shift-status';
 import { selectOfficeShifts, toOfficeShift } from './office-shift';
 
@@ -26,7 +27,8 @@ function selectBranchShifts(
 
 export const listOfficeShifts = defineRoute(
   shiftsApi.listOfficeShifts,
-  async ({ db, actor, now }, { branchId, list, cursor }) => {
+  async ({ db, actor, now }, { branchId, list, groupBy, cursor }) => {
+    const group = groupBy === 'series' && list === 'open' ? buildSeriesGroup(now) : SINGLE_SHIFT_GROUP;
     const order: PageOrder = {
       columns: ['shifts.startsAt', 'shifts.id'],
       direction: list === 'past' ? 'desc' : 'asc',
@@ -36,11 +38,11 @@ export const listOfficeShifts = defineRoute(
     const idsPerStatus = STATUSES_BY_LIST[list].map((status) => {
       const query = selectBranchShifts(db, actor.officeId, branchId).select('id');
       return paginateQuery(
-        status === 'open' ? query.where(isShiftOpen(now)) : query.where('status', '=', status),
+        status === 'open' ? query.where(isShiftOpen(now)).where(group.isFirst) : query.where('status', '=', status),
         order,
       );
     });
-    const query = selectOfficeShifts(db, actor).where(
+    const query = selectOfficeShifts(db, actor, group).where(
       sql<boolean>`shifts.id IN (${sql.join(idsPerStatus, sql` UNION ALL `)})`,
     );
     const rows = await paginateQuery(query, order).execute();
