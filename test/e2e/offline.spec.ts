@@ -40,6 +40,7 @@ test("offline, the cached list and a booked shift's address are readable and wri
   await page.getByRole('tab', { name: 'My Schedule' }).click();
   await getButton(page, /Lakeview Dental/).click();
   await expect(getScreen(page)).toContainText('12 Sample Rd');
+  await expect(getButton(page, 'Cancel')).toBeDisabled();
 });
 
 test('a message typed offline can be sent once the connection returns', async ({

@@ -1,10 +1,12 @@
+import { officesApi } from '@dental-shifts/domain/offices/api';
 import { shiftsApi } from '@dental-shifts/domain/shifts/api';
 import { expect, type Page } from '@playwright/test';
-import { applyToShift, postShift } from '../../dev/fixtures/shifts';
+import { AUSTIN_ADDRESS } from '../../dev/fixtures/accounts';
+import { applyToShift, bookShift, postShift } from '../../dev/fixtures/shifts';
 import { NEXT_MONDAY } from '../support/test-server';
 import { getDateCheckbox, getShiftCards } from './support/booking-locators';
 import { test } from './support/booking-test';
-import { getButton, getField, getScreen } from './support/locators';
+import { getButton, getField, getScreen, getSheet } from './support/locators';
 
 async function fillAndBlur(page: Page, label: string, text: string) {
   await getField(page, label).fill(text);
@@ -100,4 +102,32 @@ test('an edit warns before it withdraws an application', async ({ office, provid
 
   await expect(getScreen(page)).toContainText('8:00 AM – 3:00 PM');
   await expect(getScreen(page)).toContainText('Waiting for applicants');
+});
+
+test('a copied shift keeps its terms when its branch changes', async ({ office, openApp }) => {
+  const { branchId } = await office.call(officesApi.addBranch, { name: 'Oak Branch', address: AUSTIN_ADDRESS });
+  await postShift(office, NEXT_MONDAY, { branchId, rateCents: 40_00, notes: 'Park behind Oak.' });
+  const page = await openApp(office, `/shifts/${await postShift(office, NEXT_MONDAY, { rateCents: 61_00 })}`);
+  await getButton(page, 'Post again').click();
+
+  await getButton(page, 'Branch: Maple Branch').click();
+  await getSheet(page).getByText('Oak Branch').click();
+
+  // The button appears once the new branch's last posting has loaded.
+  await expect(getButton(page, /^Use your last notes/)).toBeVisible();
+  await expect(getField(page, 'Hourly rate')).toHaveValue('$61');
+});
+
+test('a shift that is filled during an edit can still have its notes saved', async ({ office, provider, openApp }) => {
+  const shiftId = await postShift(office, NEXT_MONDAY);
+  const page = await openApp(office, `/shifts/${shiftId}`);
+  await getButton(page, 'Edit shift').click();
+  await getField(page, 'Notes').fill('Use the side door.');
+
+  await bookShift(office, provider, shiftId);
+  await expect(getScreen(page)).toContainText('Shift already filled');
+  await getButton(page, 'Save notes').click();
+
+  await expect(getScreen(page)).toContainText('Hana Sample');
+  await expect(getScreen(page)).toContainText('Use the side door.');
 });

@@ -1,21 +1,15 @@
-import { shiftsApi, type OfficeShiftDetail } from '@dental-shifts/domain/shifts/api';
+import type { OfficeShiftDetail } from '@dental-shifts/domain/shifts/api';
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../core/navigation';
-import { useCommand } from '../../core/use-command';
 import { Button } from '../../ui/button';
 import { SubmitButton } from '../../ui/form/submit-button';
 import { TextField } from '../../ui/form/text-field';
-import { useSchemaForm } from '../../ui/form/use-schema-form';
 import { Sheet } from '../../ui/sheet';
 import { useDisclosure } from '../../ui/use-disclosure';
+import { useNotesForm } from './use-notes-form';
 
 function NotesSheet({ shift, onClose }: { shift: OfficeShiftDetail; onClose: () => void }): ReactNode {
-  const edit = useCommand(shiftsApi.editShiftNotes, { successMessage: 'Notes saved', onSuccess: onClose });
-  const form = useSchemaForm({
-    defaultValues: { shiftId: shift.id, notes: shift.posting.notes },
-    schema: shiftsApi.editShiftNotes.input,
-    onSubmit: edit.submit,
-  });
+  const form = useNotesForm({ shiftId: shift.id, notes: shift.posting.notes }, onClose);
   return (
     <Sheet title="Edit notes" onClose={onClose} footer={<SubmitButton form={form} label="Save notes" />}>
       <TextField

@@ -9,11 +9,13 @@ import { useApiQuery } from '../../core/queries';
 import { useCommand } from '../../core/use-command';
 import { Button } from '../../ui/button';
 import { DatesField } from '../../ui/form/choice-fields';
-import { LoadedScreen } from '../../ui/form/form-screen';
+import { FormScreen, LoadedScreen } from '../../ui/form/form-screen';
+import { TextField } from '../../ui/form/text-field';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
 import { Notice } from '../../ui/notice';
 import { PostingForm } from './posting-form';
 import { createPostingSchema, toPostingText, type PostingValues } from './posting-values';
+import { useNotesForm } from './use-notes-form';
 
 const TITLE = 'Edit shift';
 
@@ -33,6 +35,18 @@ function WithdrawalWarning({ shift, values }: { shift: OfficeShiftDetail; values
     <Notice tone="warning">
       This change withdraws {formatCount(shift.applicantCount, 'application')}. We invite them to apply again.
     </Notice>
+  );
+}
+
+function FilledShiftForm({ shift, draftNotes }: { shift: OfficeShiftDetail; draftNotes: string }): ReactNode {
+  const navigation = useAppNavigation();
+  const form = useNotesForm({ shiftId: shift.id, notes: draftNotes }, () => navigation.goBack());
+  const hasUnsavedChanges = form.values.notes !== shift.posting.notes && !form.isPending;
+  return (
+    <FormScreen title={TITLE} form={{ ...form, hasUnsavedChanges }} submitLabel="Save notes">
+      <Notice tone="warning">{CLOSED_SHIFT_MESSAGES.filled}, so only its notes can change.</Notice>
+      <TextField form={form} name="notes" label="Notes" multiline />
+    </FormScreen>
   );
 }
 
@@ -67,6 +81,7 @@ function EditForm({ shift, branches }: { shift: OfficeShiftDetail; branches: Bra
     );
   }
 
+  if (shift.status === 'filled') return <FilledShiftForm shift={shift} draftNotes={form.values.notes} />;
   return (
     <PostingForm
       title={TITLE}
