@@ -5,9 +5,9 @@ import { shiftsApi } from '@dental-shifts/domain/shifts/api';
 import { expect } from 'vitest';
 import { SAMPLE_PASSWORD } from '../../dev/fixtures/accounts';
 import { applyToShift, bookShift, postShift } from '../../dev/fixtures/shifts';
-import { listBellItems } from '../support/api-test';
+import { sharedServerTest as test } from '../support/api-test';
+import { listBellItems } from '../support/bell-items';
 import { signIn } from '../support/credentials';
-import { test } from '../support/shared-server-test';
 import { NEXT_MONDAY, TODAY } from '../support/test-server';
 
 const CONFIRMATION = { password: SAMPLE_PASSWORD };

@@ -5,9 +5,9 @@ import { shiftsApi } from '@dental-shifts/domain/shifts/api';
 import { expect } from 'vitest';
 import { type OfficeAccount } from '../../dev/fixtures/accounts';
 import { applyToShift, bookShift, postShift } from '../../dev/fixtures/shifts';
-import { listBellItems } from '../support/api-test';
-import { setAustinTime } from '../support/booking-steps';
-import { getProfile, sharedServerTest as test } from '../support/booking-test';
+import { sharedServerTest as test } from '../support/api-test';
+import { listBellItems } from '../support/bell-items';
+import { getProfile, setAustinTime } from '../support/booking-steps';
 import { NEXT_MONDAY } from '../support/test-server';
 
 async function listApplicants(office: OfficeAccount, shiftId: string) {

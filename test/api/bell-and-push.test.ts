@@ -7,11 +7,11 @@ import { notificationsApi } from '@dental-shifts/domain/notifications/api';
 import { expect } from 'vitest';
 import type { Account } from '../../dev/fixtures/accounts';
 import { applyToShift, postShift } from '../../dev/fixtures/shifts';
-import { listBellItems } from '../support/api-test';
+import { sharedServerTest as test } from '../support/api-test';
+import { listBellItems } from '../support/bell-items';
 import { openConversation } from '../support/conversations';
 import { signIn } from '../support/credentials';
 import { searchDatabase } from '../support/search-database';
-import { test } from '../support/shared-server-test';
 import { NEXT_MONDAY, type TestServer } from '../support/test-server';
 
 async function registerDevice(account: Account, pushToken = `ExponentPushToken[${randomUUID()}]`) {

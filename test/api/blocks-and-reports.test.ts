@@ -9,9 +9,9 @@ import { shiftsApi } from '@dental-shifts/domain/shifts/api';
 import { expect } from 'vitest';
 import { applyToShift, bookShift, getConversationId, postShift } from '../../dev/fixtures/shifts';
 import { SUPPORT_EMAIL } from '../../dev/stand-ins/start-stand-ins';
-import { listBellItems } from '../support/api-test';
+import { sharedServerTest as test } from '../support/api-test';
+import { listBellItems } from '../support/bell-items';
 import { openConversation } from '../support/conversations';
-import { test } from '../support/shared-server-test';
 import { NEXT_MONDAY, TODAY } from '../support/test-server';
 
 const NOT_FOUND = { code: 'notFound' };

@@ -5,7 +5,9 @@ import { listDates } from '@dental-shifts/domain/local-date';
 import { marketplaceApi } from '@dental-shifts/domain/marketplace/api';
 import { expect } from 'vitest';
 import { applyToShift, postSeries, postShift } from '../../dev/fixtures/shifts';
-import { collectErrorMessages, getProfile, test } from '../support/booking-test';
+import { test } from '../support/api-test';
+import { getProfile } from '../support/booking-steps';
+import { collectErrorMessages } from '../support/results';
 import { NEXT_MONDAY, TOMORROW, type TestServer } from '../support/test-server';
 
 const NO_LONGER_FREE_MESSAGE = 'Hana Sample is no longer free: they were just booked for those hours.';

@@ -1,8 +1,8 @@
 import { shiftsApi } from '@dental-shifts/domain/shifts/api';
 import { expect } from 'vitest';
 import { applyToShift, bookShift, postSeries } from '../../dev/fixtures/shifts';
-import { runSweepsAt } from '../support/booking-steps';
-import { getProfile, getProviderShift, sharedServerTest as test } from '../support/booking-test';
+import { sharedServerTest as test } from '../support/api-test';
+import { getProfile, getProviderShift, runSweepsAt } from '../support/booking-steps';
 import { NEXT_MONDAY, TODAY, TOMORROW, type TestServer } from '../support/test-server';
 
 const SWEPT_TABLES = [

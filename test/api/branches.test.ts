@@ -5,10 +5,10 @@ import { shiftsApi } from '@dental-shifts/domain/shifts/api';
 import { expect } from 'vitest';
 import { AUSTIN_ADDRESS, type OfficeAccount } from '../../dev/fixtures/accounts';
 import { applyToShift, bookShift, postShift } from '../../dev/fixtures/shifts';
-import { listBellItems } from '../support/api-test';
+import { sharedServerTest as test } from '../support/api-test';
+import { listBellItems } from '../support/bell-items';
 import { listCalendarEvents } from '../support/booking-steps';
 import { connectCalendar } from '../support/google-consent';
-import { test } from '../support/shared-server-test';
 import { NEXT_MONDAY, TODAY } from '../support/test-server';
 
 const NEARBY_ADDRESS = { ...AUSTIN_ADDRESS, street: '90 Other St' };

@@ -5,8 +5,15 @@ import { providersApi } from '@dental-shifts/domain/providers/api';
 import { expect } from 'vitest';
 import { AUSTIN_ADDRESS, type Account, type OfficeAccount } from '../../dev/fixtures/accounts';
 import { applyToShift, bookShift, postShift } from '../../dev/fixtures/shifts';
-import { addFavorite, createAddressAtMiles, runSweepsAt, setAvailability } from '../support/booking-steps';
-import { cancelAsProvider, pickIds, test } from '../support/booking-test';
+import { test } from '../support/api-test';
+import {
+  addFavorite,
+  cancelAsProvider,
+  createAddressAtMiles,
+  runSweepsAt,
+  setAvailability,
+} from '../support/booking-steps';
+import { pickIds } from '../support/results';
 import { NEXT_MONDAY, TODAY, TOMORROW } from '../support/test-server';
 
 /** The centers of these ZIPs are about 17 and 74 miles from the default branch. */

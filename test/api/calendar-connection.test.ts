@@ -4,9 +4,9 @@ import { MINUTE_MS } from '@dental-shifts/domain/duration';
 import { expect } from 'vitest';
 import { type Account } from '../../dev/fixtures/accounts';
 import { bookShift, postShift } from '../../dev/fixtures/shifts';
-import { listBellItems } from '../support/api-test';
-import { bookSeries, listCalendarEvents, setAustinTime } from '../support/booking-steps';
-import { cancelAsProvider, test } from '../support/booking-test';
+import { test } from '../support/api-test';
+import { listBellItems } from '../support/bell-items';
+import { bookSeries, cancelAsProvider, listCalendarEvents, setAustinTime } from '../support/booking-steps';
 import { connectCalendar, getConsentResult } from '../support/google-consent';
 import { NEXT_MONDAY, TODAY, TOMORROW } from '../support/test-server';
 

@@ -1,7 +1,8 @@
 import { calendarApi } from '@dental-shifts/domain/calendar/api';
 import { expect } from 'vitest';
 import { bookShift } from '../../dev/fixtures/shifts';
-import { cancelAsProvider, sharedServerTest as test } from '../support/booking-test';
+import { sharedServerTest as test } from '../support/api-test';
+import { cancelAsProvider } from '../support/booking-steps';
 
 test('the .ics file holds the agreed hours and the escaped address', async ({ office, provider, shiftId }) => {
   const bookingId = await bookShift(office, provider, shiftId, { startTime: '09:00' });

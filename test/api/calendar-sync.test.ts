@@ -4,9 +4,9 @@ import { officesApi } from '@dental-shifts/domain/offices/api';
 import { describe, expect } from 'vitest';
 import { AUSTIN_ADDRESS, SAMPLE_PASSWORD, type Account } from '../../dev/fixtures/accounts';
 import { bookShift } from '../../dev/fixtures/shifts';
-import { listBellItems } from '../support/api-test';
-import { listCalendarEvents } from '../support/booking-steps';
-import { cancelAsOffice, cancelAsProvider, getOfficeShift, test } from '../support/booking-test';
+import { test } from '../support/api-test';
+import { listBellItems } from '../support/bell-items';
+import { cancelAsOffice, cancelAsProvider, getOfficeShift, listCalendarEvents } from '../support/booking-steps';
 import { connectCalendar } from '../support/google-consent';
 
 const SERVER_ERROR = { status: 503, reason: 'backendError' };

@@ -2,18 +2,18 @@ import { bookingsApi } from '@dental-shifts/domain/bookings/api';
 import { moderationApi } from '@dental-shifts/domain/moderation/api';
 import { describe, expect } from 'vitest';
 import { applyToShift, bookShift, postSeries, postShift } from '../../dev/fixtures/shifts';
-import { listBellItems } from '../support/api-test';
-import { createAddressAtMiles, setAustinTime } from '../support/booking-steps';
+import { sharedServerTest as test } from '../support/api-test';
+import { listBellItems, listNotifiedNames } from '../support/bell-items';
 import {
   cancelAsOffice,
   cancelAsProvider,
-  collectErrorMessages,
+  createAddressAtMiles,
   getOfficeShift,
   getProfile,
   getProviderShift,
-  listNotifiedNames,
-  sharedServerTest as test,
-} from '../support/booking-test';
+  setAustinTime,
+} from '../support/booking-steps';
+import { collectErrorMessages } from '../support/results';
 import { NEXT_MONDAY, TODAY, TOMORROW } from '../support/test-server';
 
 describe('by the provider', () => {

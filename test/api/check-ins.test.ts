@@ -1,7 +1,7 @@
 import { checkInsApi } from '@dental-shifts/domain/check-ins/api';
 import { DAY_MS } from '@dental-shifts/domain/duration';
 import { expect } from 'vitest';
-import { test } from '../support/shared-server-test';
+import { sharedServerTest as test } from '../support/api-test';
 
 test('the check-in is first due 30 days after sign-up', async ({ server, office }) => {
   server.clock.advanceBy(30 * DAY_MS - 1);

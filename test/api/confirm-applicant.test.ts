@@ -2,9 +2,9 @@ import { applicationsApi } from '@dental-shifts/domain/applications/api';
 import { hiringApi } from '@dental-shifts/domain/hiring/api';
 import { expect } from 'vitest';
 import { applyToShift, bookShift, postShift } from '../../dev/fixtures/shifts';
-import { listBellItems } from '../support/api-test';
-import { setAustinTime } from '../support/booking-steps';
-import { getOfficeShift, getProviderShift, sharedServerTest as test } from '../support/booking-test';
+import { sharedServerTest as test } from '../support/api-test';
+import { listBellItems } from '../support/bell-items';
+import { getOfficeShift, getProviderShift, setAustinTime } from '../support/booking-steps';
 import { NEXT_MONDAY } from '../support/test-server';
 
 test('both sides see the agreed terms after a counter is accepted', async ({ office, provider, shiftId }) => {

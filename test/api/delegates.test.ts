@@ -10,10 +10,10 @@ import { supportApi } from '@dental-shifts/domain/support/api';
 import { expect } from 'vitest';
 import { AUSTIN_ADDRESS, SAMPLE_PASSWORD, type OfficeAccount } from '../../dev/fixtures/accounts';
 import { bookShift, postShift } from '../../dev/fixtures/shifts';
+import { sharedServerTest as test } from '../support/api-test';
 import { setAustinTime } from '../support/booking-steps';
 import { openConversation } from '../support/conversations';
 import { createUniqueEmail, signIn } from '../support/credentials';
-import { test } from '../support/shared-server-test';
 import { connectSocket } from '../support/socket-client';
 import { TODAY, type TestServer } from '../support/test-server';
 

@@ -2,8 +2,9 @@ import { moderationApi } from '@dental-shifts/domain/moderation/api';
 import { shiftsApi } from '@dental-shifts/domain/shifts/api';
 import { expect } from 'vitest';
 import { applyToShift, bookShift, postSeries, postShift } from '../../dev/fixtures/shifts';
-import { listBellItems } from '../support/api-test';
-import { getProviderShift, sharedServerTest as test } from '../support/booking-test';
+import { sharedServerTest as test } from '../support/api-test';
+import { listBellItems } from '../support/bell-items';
+import { getProviderShift } from '../support/booking-steps';
 import { NEXT_MONDAY, TOMORROW } from '../support/test-server';
 
 test('bulk delete removes the open shifts and reports each failure', async ({ server, office, provider }) => {

@@ -6,8 +6,9 @@ import { MAX_PINGS_PER_REQUEST } from '@dental-shifts/domain/pings/api';
 import { expect } from 'vitest';
 import { AUSTIN_ADDRESS, type OfficeAccount } from '../../dev/fixtures/accounts';
 import { bookShift, postShift } from '../../dev/fixtures/shifts';
+import { test } from '../support/api-test';
 import { addFavorite, runSweepsAt } from '../support/booking-steps';
-import { pickIds, test } from '../support/booking-test';
+import { pickIds } from '../support/results';
 import { NEXT_MONDAY, TODAY, TOMORROW, type TestServer } from '../support/test-server';
 
 /** 1.6 and 2.4 miles from the default branch: both round to 2, and the first search radius passes between them. */

@@ -1,15 +1,10 @@
 import { bookingsApi } from '@dental-shifts/domain/bookings/api';
 import { expect } from 'vitest';
 import { type Account } from '../../dev/fixtures/accounts';
-import { runSweepsAt, setAustinTime } from '../support/booking-steps';
-import {
-  cancelAsProvider,
-  collectErrorMessages,
-  getOfficeShift,
-  getProfile,
-  listNotifiedNames,
-  test,
-} from '../support/booking-test';
+import { test } from '../support/api-test';
+import { listNotifiedNames } from '../support/bell-items';
+import { cancelAsProvider, getOfficeShift, getProfile, runSweepsAt, setAustinTime } from '../support/booking-steps';
+import { collectErrorMessages } from '../support/results';
 import { NEXT_MONDAY } from '../support/test-server';
 
 function reportProblem(reporter: Account, bookingId: string) {

@@ -5,8 +5,9 @@ import { shiftsApi } from '@dental-shifts/domain/shifts/api';
 import { expect } from 'vitest';
 import { type OfficeAccount } from '../../dev/fixtures/accounts';
 import { applyToShift, bookShift, type PostingFields } from '../../dev/fixtures/shifts';
-import { listBellItems } from '../support/api-test';
-import { getOfficeShift, getProviderShift, sharedServerTest as test } from '../support/booking-test';
+import { sharedServerTest as test } from '../support/api-test';
+import { listBellItems } from '../support/bell-items';
+import { getOfficeShift, getProviderShift } from '../support/booking-steps';
 
 async function editShift(
   office: OfficeAccount,

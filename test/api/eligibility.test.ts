@@ -6,8 +6,9 @@ import { checkEligibility } from '@dental-shifts/server/views/eligibility';
 import { isEligibleFor } from '@dental-shifts/server/views/provider-conditions';
 import { expect } from 'vitest';
 import { applyToShift, bookShift, postSeries } from '../../dev/fixtures/shifts';
-import { runSweepsAt } from '../support/booking-steps';
-import { getProviderShift, pickIds, test } from '../support/booking-test';
+import { test } from '../support/api-test';
+import { getProviderShift, runSweepsAt } from '../support/booking-steps';
+import { pickIds } from '../support/results';
 
 test('an unverified provider sees the shift, and applying gives the reason', async ({ server, shiftId }) => {
   const provider = await server.createProvider({ isVerified: false });

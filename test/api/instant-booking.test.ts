@@ -2,14 +2,10 @@ import { hiringApi } from '@dental-shifts/domain/hiring/api';
 import { expect } from 'vitest';
 import { type Account, type OfficeAccount } from '../../dev/fixtures/accounts';
 import { postShift } from '../../dev/fixtures/shifts';
-import { addFavorite } from '../support/booking-steps';
-import {
-  collectErrorMessages,
-  getOfficeShift,
-  getProviderShift,
-  listNotifiedNames,
-  sharedServerTest as test,
-} from '../support/booking-test';
+import { sharedServerTest as test } from '../support/api-test';
+import { listNotifiedNames } from '../support/bell-items';
+import { addFavorite, getOfficeShift, getProviderShift } from '../support/booking-steps';
+import { collectErrorMessages } from '../support/results';
 import { NEXT_MONDAY } from '../support/test-server';
 
 function postInstantShift(office: OfficeAccount) {

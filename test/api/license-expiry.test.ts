@@ -2,8 +2,8 @@ import { licensesApi } from '@dental-shifts/domain/licenses/api';
 import { expect, vi } from 'vitest';
 import { submitLicense, type Account } from '../../dev/fixtures/accounts';
 import { applyToShift, postShift } from '../../dev/fixtures/shifts';
-import { listBellItems } from '../support/api-test';
-import { test as sharedServerTest } from '../support/shared-server-test';
+import { sharedServerTest } from '../support/api-test';
+import { listBellItems } from '../support/bell-items';
 
 const EXPIRES_ON = '2027-03-31';
 /** A date has ended in every state once it has ended in Hawaii. */

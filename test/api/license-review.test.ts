@@ -6,8 +6,8 @@ import { expect } from 'vitest';
 import { submitLicense, type Account } from '../../dev/fixtures/accounts';
 import { applyToShift, bookShift, postShift } from '../../dev/fixtures/shifts';
 import { SUPPORT_EMAIL } from '../../dev/stand-ins/start-stand-ins';
-import { listBellItems } from '../support/api-test';
-import { test } from '../support/shared-server-test';
+import { sharedServerTest as test } from '../support/api-test';
+import { listBellItems } from '../support/bell-items';
 import { NEXT_MONDAY, TODAY, TOMORROW } from '../support/test-server';
 
 const TULSA_ADDRESS = { street: '12 Sample Rd', city: 'Tulsa', state: 'OK', zip: '74103' };

@@ -4,7 +4,8 @@ import { toGridPosition } from '@dental-shifts/server/geo/grid';
 import fc from 'fast-check';
 import { expect } from 'vitest';
 import { postShift } from '../../dev/fixtures/shifts';
-import { pickIds, test } from '../support/booking-test';
+import { test } from '../support/api-test';
+import { pickIds } from '../support/results';
 import { NEXT_MONDAY } from '../support/test-server';
 
 const EARTH_RADIUS_MILES = 3963.19;

@@ -5,8 +5,9 @@ import { providersApi } from '@dental-shifts/domain/providers/api';
 import { expect } from 'vitest';
 import { AUSTIN_ADDRESS, type Account } from '../../dev/fixtures/accounts';
 import { bookShift, postShift } from '../../dev/fixtures/shifts';
-import { createAddressAtMiles, setAustinTime } from '../support/booking-steps';
-import { cancelAsOffice, getProviderShift, pickIds, test } from '../support/booking-test';
+import { test } from '../support/api-test';
+import { cancelAsOffice, createAddressAtMiles, getProviderShift, setAustinTime } from '../support/booking-steps';
+import { pickIds } from '../support/results';
 import { NEXT_MONDAY } from '../support/test-server';
 
 const DALLAS_ADDRESS = { ...AUSTIN_ADDRESS, city: 'Dallas', zip: '75201' };

@@ -6,10 +6,10 @@ import { notificationsApi } from '@dental-shifts/domain/notifications/api';
 import { PAGE_SIZE } from '@dental-shifts/domain/paging';
 import { expect } from 'vitest';
 import { applyToShift, getConversationId, postSeries, postShift } from '../../dev/fixtures/shifts';
-import { listBellItems } from '../support/api-test';
+import { sharedServerTest as test } from '../support/api-test';
+import { listBellItems } from '../support/bell-items';
 import { openConversation } from '../support/conversations';
 import { searchDatabase } from '../support/search-database';
-import { test } from '../support/shared-server-test';
 import { NEXT_MONDAY, TOMORROW } from '../support/test-server';
 
 test('a conversation exists only after an application', async ({ office, provider }) => {

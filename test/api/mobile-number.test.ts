@@ -3,9 +3,8 @@ import { authApi } from '@dental-shifts/domain/auth/api';
 import { MINUTE_MS } from '@dental-shifts/domain/duration';
 import { expect } from 'vitest';
 import { SAMPLE_PASSWORD } from '../../dev/fixtures/accounts';
-import { test as isolatedTest } from '../support/api-test';
+import { sharedServerTest as test, test as isolatedTest } from '../support/api-test';
 import { addMobileNumber, readTextedCode } from '../support/credentials';
-import { test } from '../support/shared-server-test';
 
 const PHONE = '+15125550142';
 const VERIFICATION = { phone: PHONE, password: SAMPLE_PASSWORD };

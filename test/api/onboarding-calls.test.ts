@@ -1,6 +1,6 @@
 import { callsApi } from '@dental-shifts/domain/calls/api';
 import { expect } from 'vitest';
-import { test } from '../support/shared-server-test';
+import { sharedServerTest as test } from '../support/api-test';
 
 const phone = '512-555-0142';
 

@@ -4,7 +4,7 @@ import { providersApi } from '@dental-shifts/domain/providers/api';
 import { expect } from 'vitest';
 import { AUSTIN_ADDRESS, submitLicense, type Account } from '../../dev/fixtures/accounts';
 import { SUPPORT_EMAIL } from '../../dev/stand-ins/start-stand-ins';
-import { test } from '../support/shared-server-test';
+import { sharedServerTest as test } from '../support/api-test';
 import type { TestServer } from '../support/test-server';
 
 const PROFILE = { role: 'hygienist', fullName: 'Hana Sample', address: AUSTIN_ADDRESS } as const;

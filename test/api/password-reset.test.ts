@@ -1,7 +1,7 @@
 import { authApi } from '@dental-shifts/domain/auth/api';
 import { expect } from 'vitest';
+import { sharedServerTest as test } from '../support/api-test';
 import { createUniqueEmail, signIn } from '../support/credentials';
-import { test } from '../support/shared-server-test';
 import { readLatestCode, type TestServer } from '../support/test-server';
 
 const NEW_PASSWORD = 'a-new-password';

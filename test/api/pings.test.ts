@@ -3,8 +3,10 @@ import { pingsApi } from '@dental-shifts/domain/pings/api';
 import { expect } from 'vitest';
 import { type Account, type OfficeAccount } from '../../dev/fixtures/accounts';
 import { applyToShift, bookShift } from '../../dev/fixtures/shifts';
-import { listBellItems } from '../support/api-test';
-import { getProviderShift, listNotifiedNames, pickIds, sharedServerTest as test } from '../support/booking-test';
+import { sharedServerTest as test } from '../support/api-test';
+import { listBellItems, listNotifiedNames } from '../support/bell-items';
+import { getProviderShift } from '../support/booking-steps';
+import { pickIds } from '../support/results';
 
 /** Returns one error message per provider, or null for one who was pinged. */
 async function sendPings(office: OfficeAccount, shiftId: string, providers: Account[]) {

@@ -3,8 +3,8 @@ import { shiftsApi } from '@dental-shifts/domain/shifts/api';
 import { expect } from 'vitest';
 import { AUSTIN_ADDRESS } from '../../dev/fixtures/accounts';
 import { DEFAULT_POSTING, postSeries, postShift } from '../../dev/fixtures/shifts';
-import { setAustinTime } from '../support/booking-steps';
-import { getOfficeShift, sharedServerTest as test } from '../support/booking-test';
+import { sharedServerTest as test } from '../support/api-test';
+import { getOfficeShift, setAustinTime } from '../support/booking-steps';
 import { NEXT_MONDAY, TODAY, TOMORROW } from '../support/test-server';
 
 test("a shift keeps its local date and times, and takes its branch's address and zone", async ({ office }) => {

@@ -6,7 +6,7 @@ import { uploadsApi } from '@dental-shifts/domain/uploads/api';
 import { expect } from 'vitest';
 import { AUSTIN_ADDRESS, uploadSampleImage, type Account, type OfficeAccount } from '../../dev/fixtures/accounts';
 import { postShift } from '../../dev/fixtures/shifts';
-import { test } from '../support/shared-server-test';
+import { sharedServerTest as test } from '../support/api-test';
 import { NEXT_MONDAY } from '../support/test-server';
 
 /** About 17 miles from the sample office. */

@@ -4,8 +4,8 @@ import { shiftsApi } from '@dental-shifts/domain/shifts/api';
 import { expect } from 'vitest';
 import { type Account } from '../../dev/fixtures/accounts';
 import { bookShift, postSeries, postShift } from '../../dev/fixtures/shifts';
+import { test } from '../support/api-test';
 import { createAddressAtMiles } from '../support/booking-steps';
-import { test } from '../support/booking-test';
 import { NEXT_MONDAY, TOMORROW, type TestServer } from '../support/test-server';
 
 const TWO_DATES = [TOMORROW, NEXT_MONDAY];

@@ -4,9 +4,9 @@ import { ratingsApi } from '@dental-shifts/domain/ratings/api';
 import { expect } from 'vitest';
 import { SAMPLE_PASSWORD, type Account } from '../../dev/fixtures/accounts';
 import { bookShift, postShift } from '../../dev/fixtures/shifts';
-import { listBellItems } from '../support/api-test';
-import { runSweepsAt, setAustinTime } from '../support/booking-steps';
-import { getProfile, getProviderShift, listNotifiedNames, sharedServerTest as test } from '../support/booking-test';
+import { sharedServerTest as test } from '../support/api-test';
+import { listBellItems, listNotifiedNames } from '../support/bell-items';
+import { getProfile, getProviderShift, runSweepsAt, setAustinTime } from '../support/booking-steps';
 import { NEXT_MONDAY, TODAY } from '../support/test-server';
 
 function rateCounterpart(rater: Account, bookingId: string, stars: number) {

@@ -1,8 +1,9 @@
 import { bookingsApi } from '@dental-shifts/domain/bookings/api';
 import { expect } from 'vitest';
-import { listBellItems } from '../support/api-test';
-import { bookSeries, runSweepsAt } from '../support/booking-steps';
-import { cancelAsProvider, collectErrorMessages, getProfile, sharedServerTest as test } from '../support/booking-test';
+import { sharedServerTest as test } from '../support/api-test';
+import { listBellItems } from '../support/bell-items';
+import { bookSeries, cancelAsProvider, getProfile, runSweepsAt } from '../support/booking-steps';
+import { collectErrorMessages } from '../support/results';
 import { NEXT_MONDAY, TODAY, TOMORROW } from '../support/test-server';
 
 test('the history lists every change with its reason, newest first', async ({

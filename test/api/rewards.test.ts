@@ -3,9 +3,9 @@ import { rewardsApi } from '@dental-shifts/domain/rewards/api';
 import { expect } from 'vitest';
 import { type Account, type OfficeAccount } from '../../dev/fixtures/accounts';
 import { SUPPORT_EMAIL } from '../../dev/stand-ins/start-stand-ins';
-import { listBellItems } from '../support/api-test';
+import { test } from '../support/api-test';
+import { listBellItems } from '../support/bell-items';
 import { bookSeries, runSweepsAt } from '../support/booking-steps';
-import { test } from '../support/booking-test';
 import { TODAY, type TestServer } from '../support/test-server';
 
 const TEN_DATES = listDates(TODAY, '2027-03-10');

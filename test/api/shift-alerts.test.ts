@@ -1,9 +1,9 @@
 import { moderationApi } from '@dental-shifts/domain/moderation/api';
 import { expect } from 'vitest';
 import { postSeries, postShift } from '../../dev/fixtures/shifts';
-import { listBellItems } from '../support/api-test';
+import { sharedServerTest as test } from '../support/api-test';
+import { listBellItems, listNotifiedNames } from '../support/bell-items';
 import { addFavorite, createAddressAtMiles, setAustinTime, setAvailability } from '../support/booking-steps';
-import { listNotifiedNames, sharedServerTest as test } from '../support/booking-test';
 import { NEXT_MONDAY, TODAY, TOMORROW } from '../support/test-server';
 
 test('a shift for today alerts the eligible providers within 25 miles', async ({ server, office }) => {

@@ -1,9 +1,9 @@
 import { authApi } from '@dental-shifts/domain/auth/api';
 import { DAY_MS, HOUR_MS } from '@dental-shifts/domain/duration';
 import { expect } from 'vitest';
+import { sharedServerTest as test } from '../support/api-test';
 import { createUniqueEmail, signIn } from '../support/credentials';
 import { searchDatabase } from '../support/search-database';
-import { test } from '../support/shared-server-test';
 
 const IDLE_TIMEOUTS = [
   { staySignedIn: false, timeoutMs: 12 * HOUR_MS },

@@ -3,8 +3,8 @@ import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@dental-shifts/domain/duration';
 import { signText } from '@dental-shifts/server/core/secrets';
 import { expect } from 'vitest';
 import { SAMPLE_PASSWORD } from '../../dev/fixtures/accounts';
+import { sharedServerTest as test } from '../support/api-test';
 import { createUniqueEmail, signIn } from '../support/credentials';
-import { test } from '../support/shared-server-test';
 import { readLatestCode, type TestServer } from '../support/test-server';
 
 const WRONG_CODE_MESSAGES = [

@@ -9,11 +9,11 @@ import { TRY_AGAIN_CLOSE_CODE } from '@dental-shifts/server/realtime/handle-sock
 import { expect, vi } from 'vitest';
 import type { Account } from '../../dev/fixtures/accounts';
 import { applyToShift, postShift } from '../../dev/fixtures/shifts';
-import { listBellItems, test as isolatedTest } from '../support/api-test';
+import { sharedServerTest as test, test as isolatedTest } from '../support/api-test';
+import { listBellItems } from '../support/bell-items';
 import { openConversation } from '../support/conversations';
 import { signIn } from '../support/credentials';
 import { startPeerServer } from '../support/peer-server';
-import { test } from '../support/shared-server-test';
 import { connectSocket } from '../support/socket-client';
 import { NEXT_MONDAY } from '../support/test-server';
 

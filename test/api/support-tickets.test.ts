@@ -3,9 +3,9 @@ import { uploadsApi } from '@dental-shifts/domain/uploads/api';
 import { expect } from 'vitest';
 import { uploadSampleImage } from '../../dev/fixtures/accounts';
 import { SUPPORT_EMAIL } from '../../dev/stand-ins/start-stand-ins';
-import { listBellItems } from '../support/api-test';
+import { sharedServerTest as test } from '../support/api-test';
+import { listBellItems } from '../support/bell-items';
 import { createGuest, createUniqueEmail } from '../support/credentials';
-import { test } from '../support/shared-server-test';
 import type { TestServer } from '../support/test-server';
 
 const TICKET = { subject: 'No code arrived', body: 'I checked my spam too.' };

@@ -9,10 +9,10 @@ import { supportApi } from '@dental-shifts/domain/support/api';
 import { expect } from 'vitest';
 import { SAMPLE_PASSWORD } from '../../dev/fixtures/accounts';
 import { bookShift, postShift } from '../../dev/fixtures/shifts';
-import { listBellItems } from '../support/api-test';
+import { sharedServerTest as test } from '../support/api-test';
+import { listBellItems } from '../support/bell-items';
 import { openConversation } from '../support/conversations';
 import { signIn } from '../support/credentials';
-import { test } from '../support/shared-server-test';
 import { NEXT_MONDAY } from '../support/test-server';
 
 test('a suspended user is told by email and after signing in', async ({ server, provider }) => {

@@ -5,7 +5,7 @@ import { MAX_UPLOAD_BYTES, uploadsApi } from '@dental-shifts/domain/uploads/api'
 import sharp from 'sharp';
 import { expect } from 'vitest';
 import { submitLicense, uploadSampleImage } from '../../dev/fixtures/accounts';
-import { test } from '../support/shared-server-test';
+import { sharedServerTest as test } from '../support/api-test';
 import type { TestServer } from '../support/test-server';
 
 const GPS_TAGS = { IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '30/1 16/1 0/1' } };

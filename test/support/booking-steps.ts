@@ -1,9 +1,12 @@
-/** Set-up that API tests and browser tests share. It imports neither test runner. */
+/** Steps that API tests and browser tests share. This module imports neither test runner. */
 import type { Address } from '@dental-shifts/domain/address';
+import { bookingsApi } from '@dental-shifts/domain/bookings/api';
 import { browseApi } from '@dental-shifts/domain/browse/api';
 import type { RequestOf } from '@dental-shifts/domain/endpoint';
 import { hiringApi } from '@dental-shifts/domain/hiring/api';
+import { marketplaceApi } from '@dental-shifts/domain/marketplace/api';
 import { providersApi } from '@dental-shifts/domain/providers/api';
+import { shiftsApi } from '@dental-shifts/domain/shifts/api';
 import { findZipArea } from '@dental-shifts/server/geo/locate-address';
 import { toInstant } from '@dental-shifts/server/geo/time-zones';
 import { AUSTIN_ADDRESS, type Account, type OfficeAccount } from '../../dev/fixtures/accounts';
@@ -58,4 +61,27 @@ export function setAvailability(provider: Account, fields: Partial<RequestOf<typ
 export async function listCalendarEvents(server: TestServer) {
   await server.drainJobs();
   return server.standIns.googleCalendar.listLiveEvents();
+}
+
+export function getOfficeShift(office: OfficeAccount, shiftId: string) {
+  return office.call(shiftsApi.getOfficeShift, { shiftId });
+}
+
+export function getProviderShift(provider: Account, shiftId: string) {
+  return provider.call(marketplaceApi.getShift, { shiftId });
+}
+
+export function getProfile(provider: Account) {
+  return provider.call(providersApi.getProfile, {});
+}
+
+export function cancelAsProvider(provider: Account, bookingId: string) {
+  return provider.call(bookingsApi.cancelBooking, { bookingId, acceptedPenaltyPoints: 20 });
+}
+
+/** Returns the error message, or null on success. */
+export async function cancelAsOffice(office: OfficeAccount, shiftId: string) {
+  const { version: shiftVersion } = await getOfficeShift(office, shiftId);
+  const { results } = await office.call(bookingsApi.cancelShifts, { shifts: [{ shiftId, shiftVersion }] });
+  return results[0]!.error;
 }
