@@ -39,7 +39,7 @@ export async function signOut() {
 }
 
 /** Launches the app with the session that an earlier sign-in would have stored. */
-export async function launchSignedIn(device: Device, account: Account, launchUrl?: string) {
+async function launchSignedIn(device: Device, account: Account, launchUrl?: string) {
   const user = await account.call(authApi.getCurrentUser, {});
   device.secureStore.set('session', JSON.stringify({ token: account.token, user, isPersistent: true }));
   await launchApp(device, launchUrl);
