@@ -63,11 +63,12 @@ export async function notifyUser(tx: Transaction, userId: string, notification: 
   await notifyUsers(tx, selectUserIds([userId]), notification);
 }
 
-/** Notifies the owner and every delegate. */
+/** Notifies the owner and every delegate, except those who are suspended. */
 export async function notifyOffice(tx: Transaction, officeId: string, notification: NewNotification): Promise<void> {
-  await notifyUsers(
-    tx,
-    tx.db.selectFrom('users').select('id as userId').where('officeId', '=', officeId),
-    notification,
-  );
+  const members = tx.db
+    .selectFrom('users')
+    .select('id as userId')
+    .where('officeId', '=', officeId)
+    .where('suspendedAt', 'is', null);
+  await notifyUsers(tx, members, notification);
 }
