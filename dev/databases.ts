@@ -5,6 +5,7 @@ import pg from 'pg';
 export const DEV_DATABASE_URL = process.env.DATABASE_URL ?? 'postgres://localhost/dental_shifts_dev';
 
 const MAINTENANCE_DATABASE = 'postgres';
+const INSUFFICIENT_PRIVILEGE_SQLSTATE = '42501';
 const DATABASE_NAME_PATTERN = /^([^/]*\/\/[^/?]*)\/?([^?]*)/;
 
 export function getDatabaseName(databaseUrl: string): string {
@@ -42,6 +43,13 @@ export async function createDatabase(databaseName: string, templateName = 'templ
   );
 }
 
+/** `FORCE` terminates leftover connections, but for a non-superuser only a plain drop terminates an autovacuum worker. */
 export async function dropDatabase(databaseName: string): Promise<void> {
-  await runQuery(MAINTENANCE_DATABASE, `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(databaseName)} WITH (FORCE)`);
+  const statement = `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(databaseName)}`;
+  try {
+    await runQuery(MAINTENANCE_DATABASE, `${statement} WITH (FORCE)`);
+  } catch (error) {
+    if (!(error instanceof pg.DatabaseError && error.code === INSUFFICIENT_PRIVILEGE_SQLSTATE)) throw error;
+    await runQuery(MAINTENANCE_DATABASE, statement);
+  }
 }
