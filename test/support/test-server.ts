@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -6,11 +5,12 @@ import { createApiClient } from '@dental-shifts/server/api-client';
 import { loadConfig, type Settings } from '@dental-shifts/server/config';
 import { startServer } from '@dental-shifts/server/server';
 import { createServices } from '@dental-shifts/server/services/services';
-import { createDatabase, dropDatabase, getDatabaseUrl } from '../../dev/databases';
+import { dropDatabase, getDatabaseUrl } from '../../dev/databases';
 import { drainJobs } from '../../dev/drain-jobs';
 import { createAccountFactory } from '../../dev/fixtures/accounts';
 import { createManualClock } from '../../dev/stand-ins/manual-clock';
 import { startStandIns } from '../../dev/stand-ins/start-stand-ins';
+import { createTemporaryDatabase } from './temporary-database';
 
 /** Monday, 6:00 AM in Austin. */
 export const START_TIME = '2027-03-01T06:00:00-06:00';
@@ -22,8 +22,7 @@ export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
 /** The real server on its own database, with the real adapters pointed at loopback stand-ins and a manual clock. */
 export async function startTestServer(overrides: Settings = {}) {
-  const databaseName = `dental_shifts_test_${randomUUID().slice(0, 8)}`;
-  await createDatabase(databaseName, process.env.TEST_TEMPLATE_DATABASE);
+  const databaseName = await createTemporaryDatabase(process.env.TEST_TEMPLATE_DATABASE);
   const uploadDirectory = await mkdtemp(join(tmpdir(), 'dental-shifts-'));
   const standIns = await startStandIns();
   const clock = createManualClock(START_TIME);
