@@ -9,6 +9,7 @@ import { createPageSchema, pageInput } from '../paging';
 import { ratingSummarySchema } from '../ratings/rating-summary';
 import { roleSchema } from '../roles';
 import { shiftIdInput } from '../shifts/batch';
+import { groupingOutput } from '../shifts/series-grouping';
 import { shiftSummarySchema } from '../shifts/shift-summary';
 import { termsSchema } from '../shifts/terms';
 
@@ -32,8 +33,7 @@ export const providerShiftSchema = shiftSummarySchema.extend({
 export type ProviderShift = z.infer<typeof providerShiftSchema>;
 
 const listingSchema = providerShiftSchema.extend({
-  /** Later open dates of the same series, which this listing stands for. */
-  laterDateCount: z.number(),
+  ...groupingOutput,
   /** The current date at the branch. */
   today: z.string(),
 });
