@@ -10,6 +10,7 @@ import { definePreparedQuery, type Bind } from '../../core/prepared-query';
 import { isInsideCircle, listCellsWithin, toCircle, type Circle } from '../../geo/grid';
 import { buildBlockedOfficeIds } from '../../views/provider-conditions';
 import { selectProviderShifts, type ProviderShiftRow } from '../../views/provider-shift';
+import { buildSeriesGroup, type ShiftGroup } from '../../views/shift-group';
 import { isShiftOpen } from '../../views/shift-status';
 import type { ShiftSummaryQuery } from '../../views/shift-summary';
 
@@ -65,11 +66,8 @@ export function toSearchParameters(search: Search): SearchParameters {
   };
 }
 
-/** SQL: the FROM and WHERE clauses for the shifts of the same series that match the search too. */
-function buildSiblingSource(bind: Bind<SearchParameters>): RawBuilder<unknown> {
-  return sql`FROM shifts AS sibling
-    WHERE sibling.series_id = shifts.series_id AND sibling.status = 'open' AND sibling.ends_at > ${bind('now')}
-      AND sibling.local_date BETWEEN ${bind('fromDate')} AND ${bind('toDate')}`;
+function buildListingGroup(bind: Bind<SearchParameters>): ShiftGroup {
+  return buildSeriesGroup(bind('now'), sql`sibling.local_date BETWEEN ${bind('fromDate')} AND ${bind('toDate')}`);
 }
 
 /**
@@ -83,9 +81,7 @@ export function isListed(bind: Bind<SearchParameters>): RawBuilder<boolean> {
     AND (shifts.starts_at, shifts.id) > (${bind('afterStartsAt')}, ${bind('afterId')})
     AND shifts.local_date BETWEEN ${bind('fromDate')} AND ${bind('toDate')}
     AND shifts.office_id <> ALL(${buildBlockedOfficeIds(bind('providerId'))})
-    AND (shifts.series_id IS NULL OR NOT EXISTS (
-      SELECT ${buildSiblingSource(bind)} AND (sibling.starts_at, sibling.id) < (shifts.starts_at, shifts.id)
-    ))
+    AND ${buildListingGroup(bind).isFirst}
   )`;
 }
 
@@ -128,10 +124,8 @@ export function selectListings(
   bind: Bind<SearchParameters>,
   pageIds: Expression<unknown>,
 ): ShiftSummaryQuery<ListingRow> {
-  const laterDateCount = sql<number>`CASE WHEN shifts.series_id IS NULL THEN 0
-    ELSE (SELECT count(*) - 1 ${buildSiblingSource(bind)}) END`;
   return selectProviderShifts(db, bind('providerId'))
-    .select(laterDateCount.as('laterDateCount'))
+    .select(buildListingGroup(bind).laterDateCount.as('laterDateCount'))
     .where(sql<boolean>`shifts.id = ANY(${pageIds})`)
     .orderBy('shifts.startsAt')
     .orderBy('shifts.id');
