@@ -8,7 +8,6 @@ CREATE TABLE request_log (
   response jsonb,
   created_at timestamptz NOT NULL
 );
-CREATE INDEX ON request_log (user_id);
 CREATE INDEX ON request_log (created_at);
 
 -- The column names are fixed by rate-limiter-flexible.

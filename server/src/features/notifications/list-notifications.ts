@@ -4,7 +4,7 @@ import { formatCount } from '@dental-shifts/domain/plural';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database, Row } from '../../core/database';
 import type { DB } from '../../core/database-types';
-import { paginateQuery, toPage } from '../../core/paging';
+import { loadPage } from '../../core/paging';
 import { defineRoute } from '../../core/route';
 
 type NotificationRow = Row<'notifications'> & { branchName: string | null };
@@ -44,8 +44,7 @@ export function toNotification(row: NotificationRow): Notification {
   };
 }
 
-export const listNotifications = defineRoute(notificationsApi.listNotifications, async ({ db, actor }, { cursor }) => {
+export const listNotifications = defineRoute(notificationsApi.listNotifications, ({ db, actor }, { cursor }) => {
   const query = selectNotifications(db).where('userId', '=', actor.userId);
-  const rows = await paginateQuery(query, { columns: ['createdAt', 'id'], direction: 'desc', cursor }).execute();
-  return toPage(rows, (row) => [row.createdAt, row.id], toNotification);
+  return loadPage(query, { columns: ['createdAt', 'id'], direction: 'desc', cursor }, toNotification);
 });
