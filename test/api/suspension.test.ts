@@ -6,14 +6,21 @@ import { marketplaceApi } from '@dental-shifts/domain/marketplace/api';
 import { messagingApi } from '@dental-shifts/domain/messaging/api';
 import { shiftsApi } from '@dental-shifts/domain/shifts/api';
 import { supportApi } from '@dental-shifts/domain/support/api';
+import { uploadsApi } from '@dental-shifts/domain/uploads/api';
 import { expect } from 'vitest';
-import { SAMPLE_PASSWORD } from '../../dev/fixtures/accounts';
+import { SAMPLE_PASSWORD, uploadSampleImage } from '../../dev/fixtures/accounts';
 import { bookShift, postShift } from '../../dev/fixtures/shifts';
 import { sharedServerTest as test } from '../support/api-test';
 import { listBellItems } from '../support/bell-items';
 import { openConversation } from '../support/conversations';
 import { signIn } from '../support/credentials';
-import { NEXT_MONDAY } from '../support/test-server';
+import { NEXT_MONDAY, type TestServer } from '../support/test-server';
+
+async function createSuspendedStaff(server: TestServer) {
+  const staff = await server.createAccount('staff');
+  await server.staff.call(accountsApi.suspendUser, { userId: staff.id });
+  return staff;
+}
 
 test('a suspended user is told by email and after signing in', async ({ server, provider }) => {
   await server.staff.call(accountsApi.suspendUser, { userId: provider.id });
@@ -84,6 +91,44 @@ test("suspending a delegate leaves the office's shifts open", async ({ server, o
   await server.staff.call(accountsApi.suspendUser, { userId: delegate.id });
 
   expect(await office.call(shiftsApi.getOfficeShift, { shiftId })).toMatchObject({ status: 'open' });
+});
+
+test("a suspended delegate gets no mail about the office's bookings", async ({ server, office, provider, shiftId }) => {
+  const delegate = await server.createDelegate(office);
+  await server.staff.call(accountsApi.suspendUser, { userId: delegate.id });
+
+  await bookShift(office, provider, shiftId);
+
+  expect(await server.readMails(delegate.email)).toMatchObject([
+    { subject: 'Your Dental Shifts account is suspended' },
+  ]);
+});
+
+test("suspended staff can neither read nor answer a user's ticket", async ({ server, provider }) => {
+  const { ticketId } = await provider.call(supportApi.createTicket, { subject: 'Private', body: 'A question' });
+
+  const staff = await createSuspendedStaff(server);
+
+  expect(await staff.send(supportApi.getTicket, { ticketId })).toHaveProperty('status', 404);
+  expect(await staff.send(supportApi.replyToTicket, { ticketId, body: 'Hi' })).toHaveProperty('status', 404);
+});
+
+test("suspended staff cannot download a user's file", async ({ server, provider }) => {
+  const uploadId = await uploadSampleImage(provider);
+
+  const staff = await createSuspendedStaff(server);
+
+  expect(await staff.send(uploadsApi.downloadFile, { uploadId })).toHaveProperty('status', 404);
+});
+
+test('suspended staff reply to their own ticket as a requester', async ({ server }) => {
+  const staff = await createSuspendedStaff(server);
+  const { ticketId } = await staff.call(supportApi.createTicket, { subject: 'Appeal', body: 'Why?' });
+
+  await staff.call(supportApi.replyToTicket, { ticketId, body: 'Any news?' });
+
+  const { messages } = await staff.call(supportApi.getTicket, { ticketId });
+  expect(messages).toMatchObject([{ isFromStaff: false }, { isFromStaff: false }]);
 });
 
 test('a reinstated owner can post again', async ({ server, office }) => {

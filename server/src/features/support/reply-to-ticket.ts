@@ -1,7 +1,7 @@
 import { HOUR_MS } from '@dental-shifts/domain/duration';
 import { ApiError, createNotFoundError } from '@dental-shifts/domain/errors';
 import { supportApi } from '@dental-shifts/domain/support/api';
-import { getRequester, isReadableBy } from '../../access/requester';
+import { getRequester, isActiveStaff, isReadableBy } from '../../access/requester';
 import type { Transaction } from '../../core/context';
 import type { Row } from '../../core/database';
 import { enforceRateLimit, type RateLimit } from '../../core/rate-limit';
@@ -35,7 +35,7 @@ async function announceStaffReply(tx: Transaction, ticket: Row<'tickets'>): Prom
 
 export const replyToTicket = defineRoute(supportApi.replyToTicket, async (context, message) => {
   const { actor } = context;
-  const isFromStaff = actor?.kind === 'staff';
+  const isFromStaff = isActiveStaff(actor);
   await enforceRateLimit(context, REPLIES_PER_REQUESTER, actor?.userId ?? context.clientIp);
 
   await context.transact(async (tx) => {
