@@ -16,7 +16,10 @@ export interface Job<Payload> {
 
 export type RegisteredJob = Job<never>;
 
-/** A job that runs every minute over whatever is due, so that downtime or a second server is harmless. */
+/**
+ * A job that runs every minute over whatever is due, so that downtime or a second server is harmless. A statement on
+ * many rows that requests also write uses SKIP LOCKED: it then cannot deadlock, and the next run gets the rest.
+ */
 export type Sweep = Job<void>;
 
 interface EnqueueOptions {

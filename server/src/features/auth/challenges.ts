@@ -116,5 +116,11 @@ export async function deleteChallenges(tx: Transaction, email: string): Promise<
 
 /** A challenge outlives its code by a day, so that an interrupted sign-up can still ask for a new one. */
 export const purgeChallenges = defineSweep('purge-challenges', async ({ db, now }) => {
-  await db.deleteFrom('challenges').where('sentAt', '<', addMilliseconds(now, -DAY_MS)).execute();
+  const expiredIds = db
+    .selectFrom('challenges')
+    .select('id')
+    .where('sentAt', '<', addMilliseconds(now, -DAY_MS))
+    .forUpdate()
+    .skipLocked();
+  await db.deleteFrom('challenges').where('id', 'in', expiredIds).execute();
 });

@@ -28,7 +28,13 @@ export async function endAllSessions(tx: Transaction, userId: string): Promise<v
 
 export const purgeSessions = defineSweep('purge-sessions', ({ transact }) =>
   transact(async (tx) => {
-    const expired = await tx.db.deleteFrom('sessions').where('expiresAt', '<=', tx.now).returning('userId').execute();
+    const expiredIds = tx.db
+      .selectFrom('sessions')
+      .select('id')
+      .where('expiresAt', '<=', tx.now)
+      .forUpdate()
+      .skipLocked();
+    const expired = await tx.db.deleteFrom('sessions').where('id', 'in', expiredIds).returning('userId').execute();
     for (const { userId } of expired) await publishEvent(tx, { type: 'accessChanged', userId });
   }),
 );

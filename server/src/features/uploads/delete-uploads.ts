@@ -15,5 +15,14 @@ export async function deleteUploads(tx: Transaction, condition: Expression<boole
 
 /** Files from forms that were never submitted. */
 export const purgeUnattachedUploads = defineSweep('purge-unattached-uploads', ({ transact }) =>
-  transact((tx) => deleteUploads(tx, sql`attached_at IS NULL AND created_at < ${addMilliseconds(tx.now, -DAY_MS)}`)),
+  transact((tx) => {
+    const expiredIds = tx.db
+      .selectFrom('uploads')
+      .select('id')
+      .where('attachedAt', 'is', null)
+      .where('createdAt', '<', addMilliseconds(tx.now, -DAY_MS))
+      .forUpdate()
+      .skipLocked();
+    return deleteUploads(tx, sql`id IN ${expiredIds}`);
+  }),
 );
