@@ -43,6 +43,16 @@ test("offline, the cached list and a booked shift's address are readable and wri
   await expect(getButton(page, 'Cancel')).toBeDisabled();
 });
 
+test('offline, a month that was never loaded is not shown as free', async ({ provider, openApp }) => {
+  const page = await openApp(provider, '/schedule');
+  await expect(getScreen(page)).toContainText('None waiting for an answer.');
+  await page.context().setOffline(true);
+
+  await getButton(page, 'Next month').click();
+
+  await expect(getScreen(page)).toContainText('Your shifts for this month could not be loaded.');
+});
+
 test('a message typed offline can be sent once the connection returns', async ({
   provider,
   conversationId,

@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useApiQuery } from '../../core/queries';
 import { EmptyState } from '../../ui/empty-state';
 import { MonthCalendar, type DayAppearance } from '../../ui/month-calendar';
+import { Notice } from '../../ui/notice';
 import { QueryView } from '../../ui/query-view';
 import { Sheet } from '../../ui/sheet';
 import { ProviderShiftCard } from '../shift-cards/provider-shift-card';
@@ -21,12 +22,13 @@ export function ScheduleCalendar(): ReactNode {
   const [monthStart, setMonthStart] = useState(getMonthStart(today));
   const [openDate, setOpenDate] = useState<string | null>(null);
   const query = useApiQuery(scheduleApi.listMonthShifts, { date: monthStart });
-  const listShiftsOn = (date: string): ProviderShift[] =>
+  const listShiftsOnDate = (date: string): ProviderShift[] =>
     query.data?.filter(({ localDate }) => localDate === date) ?? [];
+  const isMonthUnavailable = !query.data && (query.isError || query.isPaused);
   const closeSheet = (): void => setOpenDate(null);
 
   function renderDay(date: string): ReactNode {
-    const shifts = listShiftsOn(date);
+    const shifts = listShiftsOnDate(date);
     if (shifts.length === 0) return <EmptyState icon="calendar" title="No shifts on this day" />;
     return shifts.map((shift) => <ProviderShiftCard key={shift.id} shift={shift} onOpen={closeSheet} />);
   }
@@ -36,10 +38,13 @@ export function ScheduleCalendar(): ReactNode {
       <MonthCalendar
         today={today}
         allowsPast
-        getAppearance={(date) => getDayAppearance(listShiftsOn(date), date === today)}
+        getAppearance={(date) => getDayAppearance(listShiftsOnDate(date), date === today)}
         onPressDate={setOpenDate}
         onChangeMonth={setMonthStart}
       />
+      {isMonthUnavailable && (
+        <Notice tone="warning">Your shifts for this month could not be loaded. Check your connection.</Notice>
+      )}
       {openDate ? (
         <Sheet title={formatDate(openDate, 'long')} onClose={closeSheet}>
           <QueryView query={query} skeletonCount={1}>
