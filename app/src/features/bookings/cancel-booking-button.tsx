@@ -15,14 +15,18 @@ import { useBooking } from './use-booking';
 function CancellationWarning({ bookingId, onClose }: { bookingId: string; onClose: () => void }): ReactNode {
   const preview = useApiQuery(bookingsApi.previewCancellation, { bookingId });
   const cancellation = useCommand(bookingsApi.cancelBooking, { successMessage: 'Shift cancelled', onSuccess: onClose });
-  const cancelBooking = (): void =>
-    cancellation.run({ bookingId, acceptedPenaltyPoints: preview.data?.penaltyPoints ?? 0 });
+
+  function cancelBooking(): void {
+    if (preview.data) cancellation.run({ bookingId, acceptedPenaltyPoints: preview.data.penaltyPoints });
+  }
+
+  const command = { isPending: preview.isLoading || cancellation.isPending };
   return (
     <ConfirmSheet
       title="Cancel this shift?"
       keepLabel="Keep shift"
       onClose={onClose}
-      action={{ label: 'Cancel shift', command: cancellation, onPress: cancelBooking }}
+      action={{ label: 'Cancel shift', command, onPress: cancelBooking }}
     >
       <QueryView query={preview} skeletonCount={1}>
         {({ isLate, penaltyPoints, reliability, reliabilityAfter }) => (
