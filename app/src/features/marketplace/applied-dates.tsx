@@ -15,7 +15,7 @@ function toChecklistDate({ id, localDate, terms, application }: ProviderShift): 
   return { shiftId: id, localDate, isSelectable: true, detail: prefix + formatOffer(application?.terms ?? terms) };
 }
 
-/** The dates of a series for which the provider awaits an answer. */
+/** The dates of a series for which the provider has an active application. */
 export function AppliedDates({
   shifts,
   reportBatch,

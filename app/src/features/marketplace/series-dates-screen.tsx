@@ -22,7 +22,7 @@ import { useBatchReport } from '../shift-cards/use-batch-report';
 import { AppliedDates } from './applied-dates';
 import { COMMITMENT_MESSAGE, IneligibleContent, PROMPT_TITLES } from './apply-prompts';
 
-function isAwaitingAnswer(shift: ProviderShift): boolean {
+function hasActiveApplication(shift: ProviderShift): boolean {
   return listApplicationActions(shift).includes('withdraw');
 }
 
@@ -42,8 +42,8 @@ export function SeriesDatesScreen({ route }: ScreenProps<'Series'>): ReactNode {
   const navigation = useAppNavigation();
   const query = useApiQuery(marketplaceApi.listSeriesDates, { seriesId: route.params.seriesId });
   const shifts = query.data ?? [];
-  const appliedShifts = shifts.filter(isAwaitingAnswer);
-  const dates = shifts.filter((shift) => !isAwaitingAnswer(shift)).map(toChecklistDate);
+  const appliedShifts = shifts.filter(hasActiveApplication);
+  const dates = shifts.filter((shift) => !hasActiveApplication(shift)).map(toChecklistDate);
 
   // Until the provider chooses, every date is selected, unless they have already applied to some.
   const [chosenIds, setChosenIds] = useState<string[] | null>(null);

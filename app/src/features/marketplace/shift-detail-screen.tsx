@@ -17,9 +17,9 @@ import { NotesCard } from '../shift-cards/notes-card';
 import { SeriesLink } from '../shift-cards/series-link';
 import { ProviderShiftBadges } from '../shift-cards/shift-badges';
 import { TermsCard } from '../shift-cards/terms-card';
+import { ApplicationStatusNotice } from './application-status-notice';
 import { OfficeCard } from './office-card';
 import { ShiftActions } from './shift-actions';
-import { StandingNotice } from './standing-notice';
 
 function ShiftHeading({ shift }: { shift: ProviderShiftDetail }): ReactNode {
   return (
@@ -40,7 +40,7 @@ function ShiftDetails({ shift }: { shift: ProviderShiftDetail }): ReactNode {
   return (
     <>
       <ShiftHeading shift={shift} />
-      {bookingId ? <SyncFailedNotice bookingId={bookingId} /> : <StandingNotice shift={shift} />}
+      {bookingId ? <SyncFailedNotice bookingId={bookingId} /> : <ApplicationStatusNotice shift={shift} />}
       {bookingId ? <BookingPanel bookingId={bookingId} counterpartName={shift.officeName} /> : null}
       {!bookingId && <SeriesLink seriesId={seriesId} detail="Apply to several dates at once" />}
       <TermsCard shift={shift} recareMinutes={shift.recareMinutes} />

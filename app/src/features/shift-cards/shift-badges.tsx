@@ -39,7 +39,6 @@ function ApplicationBadge({ application }: Pick<ProviderShift, 'application'>): 
   return <Badge tone="accent" icon="check" label={label} />;
 }
 
-/** Where a provider stands with a shift. */
 export function ProviderShiftBadges({ shift }: { shift: ProviderShift }): ReactNode {
   const canApply = listApplicationActions(shift).includes('apply') && !shift.hasClash;
   return (

@@ -14,15 +14,15 @@ interface WeekdayShortcutsProps {
 
 /** Selects or clears every date of one weekday. */
 export function WeekdayShortcuts({ dates, selectedIds, onChange }: WeekdayShortcutsProps): ReactNode {
-  const listIdsOn = (weekday: number): string[] =>
+  const listWeekdayShiftIds = (weekday: number): string[] =>
     dates.filter(({ localDate }) => getWeekday(localDate) === weekday).map(({ shiftId }) => shiftId);
-  const options = WEEKDAY_OPTIONS.filter(({ value }) => listIdsOn(value).length > 0);
+  const options = WEEKDAY_OPTIONS.filter(({ value }) => listWeekdayShiftIds(value).length > 0);
   const selectedWeekdays = options
     .map(({ value }) => value)
-    .filter((weekday) => listIdsOn(weekday).every((id) => selectedIds.includes(id)));
+    .filter((weekday) => listWeekdayShiftIds(weekday).every((id) => selectedIds.includes(id)));
 
   function toggleWeekday(weekday: number): void {
-    const weekdayIds = listIdsOn(weekday);
+    const weekdayIds = listWeekdayShiftIds(weekday);
     const otherIds = selectedIds.filter((id) => !weekdayIds.includes(id));
     onChange(selectedWeekdays.includes(weekday) ? otherIds : [...otherIds, ...weekdayIds]);
   }

@@ -10,9 +10,9 @@ import type { ReportBatch } from '../shift-cards/use-batch-report';
 export const LATE_CANCELLATION_MESSAGE = 'Cancelling a booking within 24 hours of its start shows on your record.';
 
 export function CancelShiftButton({ shift, reportBatch }: { shift: OfficeShift; reportBatch: ReportBatch }): ReactNode {
-  // Fixed when the sheet opens, so that a shift rebooked meanwhile is refused by its version, not cancelled unseen.
-  const [seenShift, setSeenShift] = useState<OfficeShift | null>(null);
-  const closeSheet = (): void => setSeenShift(null);
+  // Taken when the sheet opens, so that the server rejects the stale version if the shift is rebooked meanwhile.
+  const [shiftSnapshot, setShiftSnapshot] = useState<OfficeShift | null>(null);
+  const closeSheet = (): void => setShiftSnapshot(null);
   const cancellation = useCommand(bookingsApi.cancelShifts, { onSuccess: closeSheet });
 
   function cancelShift({ id: shiftId, version: shiftVersion, localDate }: OfficeShift): void {
@@ -26,17 +26,17 @@ export function CancelShiftButton({ shift, reportBatch }: { shift: OfficeShift; 
         isCompact
         label="Cancel shift"
         command={cancellation}
-        onPress={() => setSeenShift(shift)}
+        onPress={() => setShiftSnapshot(shift)}
       />
-      {seenShift && (
+      {shiftSnapshot && (
         <ConfirmSheet
           title="Cancel this shift?"
           keepLabel="Keep shift"
           onClose={closeSheet}
-          action={{ label: 'Yes, cancel', command: cancellation, onPress: () => cancelShift(seenShift) }}
+          action={{ label: 'Yes, cancel', command: cancellation, onPress: () => cancelShift(shiftSnapshot) }}
         >
           <Text>
-            {seenShift.bookedProviderName} is told right away. {LATE_CANCELLATION_MESSAGE}
+            {shiftSnapshot.bookedProviderName} is told right away. {LATE_CANCELLATION_MESSAGE}
           </Text>
         </ConfirmSheet>
       )}

@@ -7,18 +7,20 @@ import { TimeField, anchorToStart } from '../../ui/form/time-field';
 import type { Form } from '../../ui/form/use-schema-form';
 import type { PostingValues } from './posting-values';
 
-/** Start, end and arrival. Until the user edits the arrival, it keeps its lead when the start moves. */
+/** Start, end and arrival. Until the user edits the arrival, it keeps its offset from the start. */
 export function HoursFields({ form }: { form: Form<PostingValues> }): ReactNode {
-  const lead = useRef<{ startTime: string; arrivalTime: string } | 'edited'>(null);
+  const initialTimes = useRef<{ startTime: string; arrivalTime: string }>(null);
+  const isArrivalEdited = useRef(false);
   const { startTime: startText, arrivalTime: arrivalText } = form.values;
 
   function moveArrival(nextStartText: string): void {
+    if (isArrivalEdited.current) return;
     const [startTime, arrivalTime, nextStartTime] = [startText, arrivalText, nextStartText].map(
       (text) => timeInput.safeParse(text).data,
     );
-    if (startTime && arrivalTime) lead.current ??= { startTime, arrivalTime };
-    if (nextStartTime && lead.current && lead.current !== 'edited')
-      form.setValues({ arrivalTime: formatTime(moveArrivalWithStart(lead.current, nextStartTime)) });
+    if (startTime && arrivalTime) initialTimes.current ??= { startTime, arrivalTime };
+    if (nextStartTime && initialTimes.current)
+      form.setValues({ arrivalTime: formatTime(moveArrivalWithStart(initialTimes.current, nextStartTime)) });
   }
 
   return (
@@ -30,7 +32,7 @@ export function HoursFields({ form }: { form: Form<PostingValues> }): ReactNode 
         name="arrivalTime"
         label="Arrival"
         anchor={anchorToStart('before', startText)}
-        onEdit={() => (lead.current = 'edited')}
+        onEdit={() => (isArrivalEdited.current = true)}
       />
     </FieldRow>
   );

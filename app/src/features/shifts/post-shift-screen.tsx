@@ -10,7 +10,7 @@ import { LoadedScreen } from '../../ui/form/form-screen';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
 import { selectBranch, useSelectedBranch } from '../offices/branch-switcher';
 import { PostingForm } from './posting-form';
-import { createPostingSchema, getStartingText, toPostingText, type PostingValues } from './posting-values';
+import { createPostingSchema, getDefaultPostingText, toPostingText, type PostingValues } from './posting-values';
 import { RepeatDatesButton } from './repeat-dates-button';
 import { useLastPostingPrefill } from './use-last-posting-prefill';
 
@@ -60,7 +60,7 @@ function PostFromLastShift({ branches, branch }: { branches: Branch[]; branch: B
   return (
     <LoadedScreen title={TITLE} query={useApiQuery(shiftsApi.listLastPostings, { branchId })}>
       {(lastPostings) => (
-        <PostForm branches={branches} initialValues={{ ...getStartingText(lastPostings), branchId, dates: [] }} />
+        <PostForm branches={branches} initialValues={{ ...getDefaultPostingText(lastPostings), branchId, dates: [] }} />
       )}
     </LoadedScreen>
   );

@@ -47,7 +47,7 @@ export function toPostingText(posting: Posting): PostingText {
  * The branch's last posting for `role`, which defaults to the role posted most recently. Its notes are left out,
  * because they often describe one day, and a quick post would repeat them unread.
  */
-export function getStartingText(
+export function getDefaultPostingText(
   lastPostings: Posting[],
   role: Role = lastPostings[0]?.role ?? 'hygienist',
 ): PostingText {

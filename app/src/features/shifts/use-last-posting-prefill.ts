@@ -2,7 +2,7 @@ import { shiftsApi } from '@dental-shifts/domain/shifts/api';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useApiQuery } from '../../core/queries';
 import type { Form } from '../../ui/form/use-schema-form';
-import { getStartingText, type PostingValues } from './posting-values';
+import { getDefaultPostingText, type PostingValues } from './posting-values';
 
 /**
  * When the role or the branch changes, fills the fields that the user has not changed from its last posting.
@@ -16,7 +16,7 @@ export function useLastPostingPrefill(form: Form<PostingValues>, initialValues: 
   const prefillForm = useEffectEvent(() => {
     const previous = prefilled.current;
     if (!lastPostings || (previous.role === role && (isCopy || previous.branchId === branchId))) return;
-    const text = getStartingText(lastPostings, role);
+    const text = getDefaultPostingText(lastPostings, role);
     const untouchedNames = (Object.keys(text) as (keyof typeof text)[]).filter(
       (name) => form.values[name] === previous[name],
     );

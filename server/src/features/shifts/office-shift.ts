@@ -3,7 +3,7 @@ import type { ShiftSummary } from '@dental-shifts/domain/shifts/shift-summary';
 import { sql } from 'kysely';
 import type { OfficeActor } from '../../access/actor';
 import type { Database } from '../../core/database';
-import { SINGLE_SHIFT_GROUP, type ShiftGroup } from '../../views/shift-group';
+import { SINGLE_SHIFT_GROUP } from '../../views/shift-group';
 import {
   selectShiftSummaries,
   toShiftSummary,
@@ -18,7 +18,7 @@ type OfficeShiftRow = ShiftSummaryRow & Omit<OfficeShift, keyof ShiftSummary>;
 export function selectOfficeShifts(
   db: Database,
   actor: OfficeActor,
-  group: ShiftGroup = SINGLE_SHIFT_GROUP,
+  group = SINGLE_SHIFT_GROUP,
 ): ShiftSummaryQuery<OfficeShiftRow> {
   const isInGroup = sql<boolean>`shift_id = ANY(${group.shiftIds})`;
   const applicantCount = selectReceivedApplications(db, actor.officeId)

@@ -48,8 +48,8 @@ function ClosedShiftNotice({ message }: { message: string }): ReactNode {
   );
 }
 
-/** Says where a provider stands with a shift that they are not booked for, or what happened to it. */
-export function StandingNotice({ shift }: { shift: ProviderShiftDetail }): ReactNode {
+/** For a shift that the provider is not booked for: why it closed, else the status of their ping or application. */
+export function ApplicationStatusNotice({ shift }: { shift: ProviderShiftDetail }): ReactNode {
   const { status, application } = shift;
   if (status !== 'open') return <ClosedShiftNotice message={CLOSED_SHIFT_MESSAGES[status]} />;
   if (shift.hasUnansweredPing) return <PingNotice shift={shift} />;
