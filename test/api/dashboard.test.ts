@@ -7,8 +7,9 @@ import { shiftsApi } from '@dental-shifts/domain/shifts/api';
 import { expect } from 'vitest';
 import { AUSTIN_ADDRESS, type OfficeAccount } from '../../dev/fixtures/accounts';
 import { applyToShift, bookShift, postSeries, postShift } from '../../dev/fixtures/shifts';
-import { bookSeries, runSweepsAt, setAustinTime } from '../support/booking-steps';
-import { cancelAsOffice, pickIds, sharedServerTest as test } from '../support/booking-test';
+import { sharedServerTest as test } from '../support/api-test';
+import { bookSeries, cancelAsOffice, runSweepsAt, setAustinTime } from '../support/booking-steps';
+import { pickIds } from '../support/results';
 import { NEXT_MONDAY, TODAY, TOMORROW } from '../support/test-server';
 
 async function listShifts(office: OfficeAccount, list: 'open' | 'booked' | 'past', branchId?: string) {

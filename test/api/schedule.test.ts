@@ -4,8 +4,9 @@ import { scheduleApi } from '@dental-shifts/domain/schedule/api';
 import { expect } from 'vitest';
 import { type Account } from '../../dev/fixtures/accounts';
 import { applyToShift, bookShift, postSeries, postShift } from '../../dev/fixtures/shifts';
-import { bookSeries, setAustinTime } from '../support/booking-steps';
-import { cancelAsProvider, pickIds, sharedServerTest as test } from '../support/booking-test';
+import { sharedServerTest as test } from '../support/api-test';
+import { bookSeries, cancelAsProvider, setAustinTime } from '../support/booking-steps';
+import { pickIds } from '../support/results';
 import { TODAY } from '../support/test-server';
 
 async function listUpcomingIds(provider: Account, list: 'booked' | 'applied' | 'pinged') {

@@ -9,16 +9,16 @@ import { shiftsApi } from '@dental-shifts/domain/shifts/api';
 import { expect } from 'vitest';
 import { type OfficeAccount } from '../../dev/fixtures/accounts';
 import { applyToShift, postSeries, postShift } from '../../dev/fixtures/shifts';
-import { listBellItems } from '../support/api-test';
-import { bookSeries } from '../support/booking-steps';
+import { test } from '../support/api-test';
+import { listBellItems } from '../support/bell-items';
 import {
+  bookSeries,
   cancelAsOffice,
   cancelAsProvider,
   getOfficeShift,
   getProviderShift,
-  pickIds,
-  test,
-} from '../support/booking-test';
+} from '../support/booking-steps';
+import { pickIds } from '../support/results';
 import { NEXT_MONDAY } from '../support/test-server';
 
 const DATES = listDates(NEXT_MONDAY, '2027-03-11');

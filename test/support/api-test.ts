@@ -4,8 +4,6 @@ import type { Account, OfficeAccount } from '../../dev/fixtures/accounts';
 import { bookShift, postShift } from '../../dev/fixtures/shifts';
 import { NEXT_MONDAY, START_TIME, startTestServer, type TestServer } from './test-server';
 
-export { listBellItems } from './bell-items';
-
 interface Fixtures {
   settings: Settings;
   server: TestServer;

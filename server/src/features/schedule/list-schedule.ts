@@ -3,7 +3,7 @@ import { getMonthEnd, getMonthStart } from '@dental-shifts/domain/local-date';
 import { scheduleApi, type ScheduleList } from '@dental-shifts/domain/schedule/api';
 import { sql, type RawBuilder } from 'kysely';
 import { loadSearchProfile } from '../../access/providers';
-import { paginateQuery, toPage } from '../../core/paging';
+import { loadPage } from '../../core/paging';
 import { defineRoute, type RequestContext } from '../../core/route';
 import { isBlockedPair } from '../../views/provider-conditions';
 import { chooseOrigin, selectProviderShifts, toProviderShift, type ProviderShiftRow } from '../../views/provider-shift';
@@ -57,14 +57,8 @@ export const listUpcomingShifts = defineRoute(scheduleApi.listUpcomingShifts, as
     .select(group.laterDateCount.as('laterDateCount'))
     .where(group.isFirst)
     .where(({ fn }) => fn.coalesce('bookings.endsAt', 'shifts.endsAt'), '>', now);
-  const rows = await paginateQuery(query, {
-    columns: ['shifts.startsAt', 'shifts.id'],
-    direction: 'asc',
-    cursor,
-  }).execute();
-  return toPage(
-    rows,
-    (row) => [row.postedStartsAt, row.id],
-    (row) => ({ ...toProviderShift(row, origin, now), laterDateCount: row.laterDateCount }),
-  );
+  return loadPage(query, { columns: ['shifts.startsAt', 'shifts.id'], direction: 'asc', cursor }, (row) => ({
+    ...toProviderShift(row, origin, now),
+    laterDateCount: row.laterDateCount,
+  }));
 });

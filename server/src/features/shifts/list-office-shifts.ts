@@ -3,7 +3,7 @@ import type { ShiftStatus } from '@dental-shifts/domain/shifts/shift-summary';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../core/database';
 import type { DB } from '../../core/database-types';
-import { paginateQuery, toPage, type PageOrder } from '../../core/paging';
+import { loadPage, paginateQuery, type PageOrder } from '../../core/paging';
 import { defineRoute } from '../../core/route';
 import { SINGLE_SHIFT_GROUP, buildSeriesGroup } from '../../views/shift-group';
 import { isShiftOpen } from '../../views/shift-status';
@@ -45,12 +45,7 @@ export const listOfficeShifts = defineRoute(
     const query = selectOfficeShifts(db, actor, group).where(
       sql<boolean>`shifts.id IN (${sql.join(idsPerStatus, sql` UNION ALL `)})`,
     );
-    const rows = await paginateQuery(query, order).execute();
-    return toPage(
-      rows,
-      (row) => [row.postedStartsAt, row.id],
-      (row) => toOfficeShift(row, now),
-    );
+    return loadPage(query, order, (row) => toOfficeShift(row, now));
   },
 );
 
