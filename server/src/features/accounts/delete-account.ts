@@ -39,7 +39,10 @@ async function deleteOffice(tx: Transaction, actor: Actor, officeId: string): Pr
   await eraseConversations(tx, getParty(actor));
   await eraseInvites(tx, { officeId });
   const { delegates } = await loadDelegates(tx, officeId);
-  for (const delegate of delegates) await eraseUser(tx, delegate);
+  const members = [...delegates, await loadCurrentUser(tx.db, actor.userId)];
+  // In id order, because delivery jobs lock the members' bell items in that order too.
+  for (const member of members.toSorted((first, second) => (first.id < second.id ? -1 : 1)))
+    await eraseUser(tx, member);
 }
 
 export const previewAccountDeletion = defineRoute(accountsApi.previewAccountDeletion, (context) => {
@@ -58,7 +61,7 @@ export const deleteAccount = defineRoute(accountsApi.deleteAccount, async (conte
     async (tx) => {
       await lockAccountChanges(tx);
       if (actor.kind === 'provider') return deleteProvider(tx, actor);
-      if (actor.kind === 'officeOwner' && actor.officeId) await deleteOffice(tx, actor, actor.officeId);
+      if (actor.kind === 'officeOwner' && actor.officeId) return deleteOffice(tx, actor, actor.officeId);
       await eraseUser(tx, await loadCurrentUser(tx.db, actor.userId));
       return eraseSentMessages(tx, actor.userId);
     },
