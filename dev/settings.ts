@@ -3,7 +3,7 @@ import { fileURLToPath } from 'node:url';
 import type { Settings } from '@dental-shifts/server/config';
 import { DEV_DATABASE_URL, getDatabaseName } from './databases';
 
-export const API_PORT = 3000;
+const API_PORT = 3000;
 export const INBOX_PORT = 3001;
 export const APP_PORT = 8081;
 

@@ -24,6 +24,8 @@ export interface ButtonProps {
   isCompact?: boolean;
   /** The write that the button sends. The button is then busy while it runs, and disabled offline. */
   command?: { isPending: boolean };
+  /** Disables the button offline although it only leads to a write. */
+  requiresConnection?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -43,7 +45,7 @@ export function Button({
   return (
     <Touchable
       aria-busy={isBusy}
-      disabled={command && !isOnline}
+      disabled={requiresConnection && !isOnline}
       // A busy button ignores presses but stays enabled, so that it keeps the keyboard focus.
       onPress={() => !isBusy && onPress()}
       style={[

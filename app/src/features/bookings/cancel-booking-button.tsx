@@ -60,7 +60,7 @@ export function CancelBookingButton({ bookingId }: { bookingId: string }): React
       <Button
         variant="danger"
         label="Cancel"
-        command={{ isPending: false }}
+        requiresConnection
         onPress={sheet.open}
         style={{ flexGrow: 1, paddingHorizontal: 10 }}
       />

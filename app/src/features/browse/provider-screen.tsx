@@ -44,11 +44,7 @@ export function ProviderScreen({ route }: ScreenProps<'Provider'>): ReactNode {
       title="Professional"
       width="form"
       headerActions={provider && <ModerationMenu counterpartId={providerId} name={provider.fullName} />}
-      footer={
-        provider && (
-          <Button icon="send" label="Ping for a shift" command={{ isPending: false }} onPress={pingSheet.open} />
-        )
-      }
+      footer={provider && <Button icon="send" label="Ping for a shift" requiresConnection onPress={pingSheet.open} />}
     >
       <QueryView query={query} skeletonCount={2}>
         {renderProfile}

@@ -58,7 +58,7 @@ export function ShiftActions({ shift }: { shift: ProviderShiftDetail }): ReactNo
         <Button
           variant="secondary"
           label="Counter"
-          command={{ isPending: false }}
+          requiresConnection
           onPress={() => setPrompt(ineligibility ? 'ineligible' : 'counter')}
           style={{ flexGrow: 1 }}
         />

@@ -63,7 +63,7 @@ export function OutgoingBubble({ message: { body, error }, onRetry, onDiscard }:
           </Hint>
           <Row gap={16}>
             <Button variant="quiet" isCompact label="Discard" onPress={onDiscard} />
-            <Button variant="secondary" isCompact label="Retry" command={{ isPending: false }} onPress={onRetry} />
+            <Button variant="secondary" isCompact label="Retry" requiresConnection onPress={onRetry} />
           </Row>
         </>
       ) : (
