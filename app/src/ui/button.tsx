@@ -36,6 +36,7 @@ export function Button({
   icon,
   isCompact,
   command,
+  requiresConnection = command !== undefined,
   style,
 }: ButtonProps): ReactNode {
   const colors = useColors();
