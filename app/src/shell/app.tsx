@@ -10,7 +10,7 @@ import { environment } from '../platform/environment';
 import { Keyboard } from '../platform/keyboard';
 import { subscribeToStorageChanges } from '../platform/storage-changes';
 import { useOpenSheets } from '../ui/sheet';
-import { useColors } from '../ui/theme';
+import { ColorsContext, useSystemColors } from '../ui/theme';
 import { ToastView } from '../ui/toast-view';
 import { ErrorBoundary } from './error-boundary';
 import { SignedOutApp } from './signed-out-app';
@@ -36,7 +36,7 @@ function RootToast(): ReactNode {
 }
 
 export function App(): ReactNode {
-  const colors = useColors();
+  const colors = useSystemColors();
   useEffect(() => {
     void restoreSession();
     return subscribeToStorageChanges(() => void restoreSession());
@@ -47,16 +47,18 @@ export function App(): ReactNode {
   }, []);
 
   return (
-    <SafeAreaProvider>
-      <Keyboard.Provider>
-        <View style={{ flex: 1, backgroundColor: colors.canvas }}>
-          <StatusBar />
-          <ErrorBoundary>
-            <CurrentAccount />
-          </ErrorBoundary>
-          <RootToast />
-        </View>
-      </Keyboard.Provider>
-    </SafeAreaProvider>
+    <ColorsContext value={colors}>
+      <SafeAreaProvider>
+        <Keyboard.Provider>
+          <View style={{ flex: 1, backgroundColor: colors.canvas }}>
+            <StatusBar />
+            <ErrorBoundary>
+              <CurrentAccount />
+            </ErrorBoundary>
+            <RootToast />
+          </View>
+        </Keyboard.Provider>
+      </SafeAreaProvider>
+    </ColorsContext>
   );
 }

@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { Platform, useColorScheme, useWindowDimensions } from 'react-native';
 
 const LIGHT_COLORS = {
@@ -68,7 +69,14 @@ export const MAX_FONT_SCALE = { title: 1.5, default: 2 };
 const WIDE_MIN_WIDTH = 800;
 const SPLIT_MIN_WIDTH = 1100;
 
+/** Provided once at the root, so that each text and icon need not subscribe to the system's theme itself. */
+export const ColorsContext = createContext(LIGHT_COLORS);
+
 export function useColors(): Record<ColorName, string> {
+  return use(ColorsContext);
+}
+
+export function useSystemColors(): Record<ColorName, string> {
   return useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS;
 }
 
