@@ -1,5 +1,6 @@
 import { accountsApi } from '@dental-shifts/domain/accounts/api';
 import { authApi } from '@dental-shifts/domain/auth/api';
+import { bookingsApi } from '@dental-shifts/domain/bookings/api';
 import { browseApi } from '@dental-shifts/domain/browse/api';
 import { MINUTE_MS } from '@dental-shifts/domain/duration';
 import { marketplaceApi } from '@dental-shifts/domain/marketplace/api';
@@ -14,7 +15,7 @@ import { sharedServerTest as test } from '../support/api-test';
 import { listBellItems } from '../support/bell-items';
 import { openConversation } from '../support/conversations';
 import { signIn } from '../support/credentials';
-import { NEXT_MONDAY, type TestServer } from '../support/test-server';
+import { NEXT_MONDAY, type TestServer, TODAY } from '../support/test-server';
 
 async function createSuspendedStaff(server: TestServer) {
   const staff = await server.createAccount('staff');
@@ -153,4 +154,19 @@ test('a suspension is recorded as a staff action', async ({ server, office }) =>
 
   const { items } = await server.staff.call(accountsApi.listStaffActions, {});
   expect(items[0]).toMatchObject({ staffEmail: server.staff.email, path: `/api/staff/users/${office.id}/suspend` });
+});
+
+test('a reinstated owner finds the bell item of a problem reported during the suspension', async ({
+  server,
+  office,
+  provider,
+}) => {
+  const bookingId = await bookShift(office, provider, await postShift(office, TODAY));
+  server.clock.setTime(`${TODAY}T09:00:00-06:00`);
+  await server.staff.call(accountsApi.suspendUser, { userId: office.id });
+
+  await provider.call(bookingsApi.reportProblem, { bookingId, body: 'The office was locked.' });
+  await server.staff.call(accountsApi.reinstateUser, { userId: office.id });
+
+  expect(await listBellItems(office, 'problemReported')).toHaveLength(1);
 });

@@ -63,12 +63,12 @@ export async function notifyUser(tx: Transaction, userId: string, notification: 
   await notifyUsers(tx, selectUserIds([userId]), notification);
 }
 
-/** Notifies the owner and every delegate, except those who are suspended. */
+/** Notifies the owner, and every delegate who is not suspended. */
 export async function notifyOffice(tx: Transaction, officeId: string, notification: NewNotification): Promise<void> {
   const members = tx.db
     .selectFrom('users')
     .select('id as userId')
     .where('officeId', '=', officeId)
-    .where('suspendedAt', 'is', null);
+    .where((eb) => eb('suspendedAt', 'is', null).or('kind', '=', 'officeOwner'));
   await notifyUsers(tx, members, notification);
 }
