@@ -7,13 +7,12 @@ import pTimeout from 'p-timeout';
 import type { ServerContext } from './context';
 import { createPool, getTimeoutOptions } from './database';
 import type { Feature } from './feature';
-import { defineSweep, type JobContext, type RegisteredJob } from './jobs';
+import { JOB_TIMEOUT_MS, defineSweep, type JobContext, type RegisteredJob } from './jobs';
 import { purgeRateLimits } from './rate-limit';
 import { purgeRequestLog, runTransaction } from './transact';
 
 const JOB_CONCURRENCY = 4;
 const POOL_POLL_INTERVAL_MS = 10;
-const JOB_TIMEOUT_MS = 2 * MINUTE_MS;
 /** Ahead of other jobs. Each tick moves a waiting sweep to the end of the queue, so in a backlog it would never run. */
 const SWEEP_PRIORITY = -1;
 

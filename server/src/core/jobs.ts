@@ -1,5 +1,8 @@
+import { MINUTE_MS } from '@dental-shifts/domain/duration';
 import { sql } from 'kysely';
 import type { Reader, ServerContext, Transaction } from './context';
+
+export const JOB_TIMEOUT_MS = 2 * MINUTE_MS;
 
 export interface JobContext extends ServerContext, Reader {
   /** 1 on the first run. */
@@ -25,8 +28,6 @@ export type Sweep = Job<void>;
 interface EnqueueOptions {
   /** Replaces a waiting job of the same name and key. */
   key?: string;
-  /** Jobs that share a queue run one at a time. Keep the number of names small. */
-  queueName?: string;
   delayMs?: number;
 }
 
@@ -43,13 +44,12 @@ export async function enqueueJob<Payload>(
   tx: Transaction,
   job: Job<Payload>,
   payload: Payload,
-  { key, queueName, delayMs = 0 }: EnqueueOptions = {},
+  { key, delayMs = 0 }: EnqueueOptions = {},
 ): Promise<void> {
   await sql`
     SELECT graphile_worker.add_job(
       ${job.name},
       ${JSON.stringify(payload)}::json,
-      queue_name => ${queueName ?? null},
       job_key => ${key ? `${job.name}:${key}` : null},
       run_at => now() + ${delayMs} * interval '1 millisecond'
     )`.execute(tx.db);

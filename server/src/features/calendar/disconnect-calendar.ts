@@ -1,12 +1,12 @@
 import { calendarApi } from '@dental-shifts/domain/calendar/api';
+import { sql } from 'kysely';
 import { lockProvider } from '../../access/providers';
 import type { Transaction } from '../../core/context';
-import type { Database, Row } from '../../core/database';
-import { defineJob, enqueueJob, type JobContext } from '../../core/jobs';
+import { evaluateCondition, type Database, type Row } from '../../core/database';
+import { JOB_TIMEOUT_MS, defineJob, enqueueJob, type JobContext } from '../../core/jobs';
 import { defineRoute } from '../../core/route';
 import { decryptText } from '../../core/secrets';
 import type { Calendar, CalendarOutcome } from '../../services/calendar';
-import { getCalendarQueueName } from './calendar-queue';
 import { findConnection } from './connections';
 
 /** Throwing makes the job run again later. */
@@ -53,8 +53,17 @@ export const removeEventsAndRevoke = defineJob<{ providerId: string }>(
   },
 );
 
+function hasPendingSync(db: Database, providerId: string): Promise<boolean> {
+  return evaluateCondition(
+    db,
+    sql`EXISTS (SELECT FROM calendar_events WHERE provider_id = ${providerId} AND status = 'pending')`,
+  );
+}
+
 /** Future events are removed, because nothing would update them any more. The caller holds the provider's lock. */
 export async function startCalendarDisconnect(tx: Transaction, providerId: string): Promise<void> {
+  // A sync in flight could save its event after the removal, so the removal waits until any such job has timed out.
+  const delayMs = (await hasPendingSync(tx.db, providerId)) ? JOB_TIMEOUT_MS : 0;
   const futureBookingIds = tx.db
     .selectFrom('bookings')
     .select('id')
@@ -71,8 +80,7 @@ export async function startCalendarDisconnect(tx: Transaction, providerId: strin
     .set({ isDisconnecting: true })
     .where('providerId', '=', providerId)
     .execute();
-  const queueName = getCalendarQueueName(providerId);
-  await enqueueJob(tx, removeEventsAndRevoke, { providerId }, { key: providerId, queueName });
+  await enqueueJob(tx, removeEventsAndRevoke, { providerId }, { key: providerId, delayMs });
 }
 
 export const disconnectCalendar = defineRoute(calendarApi.disconnectCalendar, ({ actor, transact }) =>

@@ -10,7 +10,6 @@ import { decryptText } from '../../core/secrets';
 import type { Calendar, CalendarOutcome } from '../../services/calendar';
 import { notifyUser } from '../notifications/notify';
 import { buildBookingEvent } from './booking-event';
-import { getCalendarQueueName } from './calendar-queue';
 import { findConnection } from './connections';
 
 const MAX_RETRY_COUNT = 3;
@@ -41,8 +40,7 @@ export function scheduleSyncAttempt(tx: Transaction, attempt: SyncAttempt): Prom
   const failureCount = attempt.retryCount + attempt.throttleCount;
   const delayMs =
     failureCount === 0 ? 0 : Math.min(MAX_BACKOFF_MS, (2 ** (failureCount - 1) + Math.random()) * SECOND_MS);
-  const queueName = getCalendarQueueName(attempt.providerId);
-  return enqueueJob(tx, syncCalendarEvent, attempt, { key: attempt.bookingId, queueName, delayMs });
+  return enqueueJob(tx, syncCalendarEvent, attempt, { key: attempt.bookingId, delayMs });
 }
 
 /** One bell item covers every booking that fails before the provider retries. */
