@@ -80,7 +80,7 @@ export async function startCalendarDisconnect(tx: Transaction, providerId: strin
     .set({ isDisconnecting: true })
     .where('providerId', '=', providerId)
     .execute();
-  await enqueueJob(tx, removeEventsAndRevoke, { providerId }, { key: providerId, delayMs });
+  await enqueueJob(tx, removeEventsAndRevoke, { providerId }, { delayMs });
 }
 
 export const disconnectCalendar = defineRoute(calendarApi.disconnectCalendar, ({ actor, transact }) =>

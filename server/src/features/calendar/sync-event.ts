@@ -40,7 +40,8 @@ export function scheduleSyncAttempt(tx: Transaction, attempt: SyncAttempt): Prom
   const failureCount = attempt.retryCount + attempt.throttleCount;
   const delayMs =
     failureCount === 0 ? 0 : Math.min(MAX_BACKOFF_MS, (2 ** (failureCount - 1) + Math.random()) * SECOND_MS);
-  return enqueueJob(tx, syncCalendarEvent, attempt, { key: attempt.bookingId, delayMs });
+  // No job key: it could merge this attempt into a job that was unlocked while running, and be deleted with it.
+  return enqueueJob(tx, syncCalendarEvent, attempt, { delayMs });
 }
 
 /** One bell item covers every booking that fails before the provider retries. */
