@@ -6,7 +6,7 @@ import { useCommand } from '../../core/use-command';
 import { FormScreen } from '../../ui/form/form-screen';
 import { EmailField, TextField } from '../../ui/form/text-field';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
-import { UploadsField } from '../uploads/uploads-field';
+import { ScreenshotsField } from './screenshots-field';
 
 const guestSchema = supportApi.createTicket.input;
 const userSchema = guestSchema.omit({ replyEmail: true });
@@ -35,14 +35,7 @@ export function NewTicketScreen(): ReactNode {
       )}
       <TextField form={form} name="subject" label="Subject" />
       <TextField form={form} name="body" label="What happened?" multiline />
-      <UploadsField
-        form={form}
-        name="uploadIds"
-        label="Screenshots"
-        kind="screenshots"
-        maxCount={MAX_SCREENSHOT_COUNT}
-        hint={`Optional. Up to ${MAX_SCREENSHOT_COUNT} images of 10 MB each.`}
-      />
+      <ScreenshotsField form={form} hint={`Optional. Up to ${MAX_SCREENSHOT_COUNT} images of 10 MB each.`} />
     </FormScreen>
   );
 }

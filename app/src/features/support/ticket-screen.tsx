@@ -1,5 +1,5 @@
 import { formatInstant } from '@dental-shifts/domain/instant';
-import { MAX_SCREENSHOT_COUNT, supportApi, type TicketMessage } from '@dental-shifts/domain/support/api';
+import { supportApi, type TicketMessage } from '@dental-shifts/domain/support/api';
 import type { ReactNode } from 'react';
 import { isNotFoundError } from '../../core/api';
 import { deferPath } from '../../core/deferred-link';
@@ -17,7 +17,7 @@ import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { Heading, Hint, Text } from '../../ui/text';
 import { PrivateImage } from '../uploads/private-image';
-import { UploadsField } from '../uploads/uploads-field';
+import { ScreenshotsField } from './screenshots-field';
 import { TicketStatusBadge } from './ticket-status-badge';
 
 const TITLE = 'Support request';
@@ -60,13 +60,7 @@ function ReplyForm({ ticketId, isResolved }: { ticketId: string; isResolved: boo
         multiline
         hint={isResolved ? 'Replying reopens this request.' : undefined}
       />
-      <UploadsField
-        form={form}
-        name="uploadIds"
-        label="Screenshots"
-        kind="screenshots"
-        maxCount={MAX_SCREENSHOT_COUNT}
-      />
+      <ScreenshotsField form={form} />
       <SubmitButton form={form} label="Send reply" />
       <DiscardGuard isActive={form.hasUnsavedChanges} />
     </>
