@@ -15,7 +15,6 @@ import { useSchemaForm } from '../../ui/form/use-schema-form';
 import { Notice } from '../../ui/notice';
 import { PostingForm } from './posting-form';
 import { createPostingSchema, toPostingText, type PostingValues } from './posting-values';
-import { useNotesForm } from './use-notes-form';
 
 const TITLE = 'Edit shift';
 
@@ -40,11 +39,19 @@ function WithdrawalWarning({ shift, values }: { shift: OfficeShiftDetail; values
 
 function FilledShiftForm({ shift, draftNotes }: { shift: OfficeShiftDetail; draftNotes: string }): ReactNode {
   const navigation = useAppNavigation();
-  const form = useNotesForm({ shiftId: shift.id, notes: draftNotes }, () => navigation.goBack());
+  const edit = useCommand(shiftsApi.editShiftNotes, {
+    successMessage: 'Notes saved',
+    onSuccess: () => navigation.goBack(),
+  });
+  const form = useSchemaForm({
+    defaultValues: { shiftId: shift.id, notes: draftNotes },
+    schema: shiftsApi.editShiftNotes.input,
+    onSubmit: edit.submit,
+  });
   const hasUnsavedChanges = form.values.notes !== shift.posting.notes && !form.isPending;
   return (
-    <FormScreen title={TITLE} form={{ ...form, hasUnsavedChanges }} submitLabel="Save notes">
-      <Notice tone="warning">{CLOSED_SHIFT_MESSAGES.filled}, so only its notes can change.</Notice>
+    <FormScreen title="Edit notes" form={{ ...form, hasUnsavedChanges }} submitLabel="Save notes">
+      <Notice>{CLOSED_SHIFT_MESSAGES.filled}, so only its notes can change.</Notice>
       <TextField form={form} name="notes" label="Notes" multiline />
     </FormScreen>
   );
