@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
+import { environment } from '../../platform/environment';
 import { IconButton } from '../button';
 import { Input, type InputProps } from '../input';
 import { FieldFrame, useFormField, type FieldProps } from './field';
@@ -22,6 +23,8 @@ export function TextField<Values>({
   ...inputProps
 }: TextFieldProps<Values>): ReactNode {
   const [field, inputRef] = useFormField<Values, string, TextInput>({ form, name });
+  // On a touch keyboard Return also closes the keyboard, and must not submit before `formatText` has shown its result.
+  const submitsOnReturn = !inputProps.multiline && (environment.sendsOnEnter || !formatText);
 
   function handleChange(text: string): void {
     field.setValue(text);
@@ -45,7 +48,7 @@ export function TextField<Values>({
         value={field.value}
         onChangeText={handleChange}
         onBlur={handleBlur}
-        onSubmitEditing={inputProps.multiline ? undefined : form.submit}
+        onSubmitEditing={submitsOnReturn ? form.submit : undefined}
         style={inputProps.multiline && { minHeight: 96, textAlignVertical: 'top' }}
         {...inputProps}
       />
