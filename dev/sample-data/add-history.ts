@@ -20,10 +20,11 @@ export function listWorkdays(firstDate: string, lastDate: string): string[] {
 /** Run with the clock set `HISTORY_DAYS` back. The sample hygienist gets nine shifts, one short of a reward. */
 export async function bookPastShifts(market: Market, today: string): Promise<PastBooking[]> {
   const workdays = listWorkdays(addDays(today, 2 - HISTORY_DAYS), addDays(today, -1)).reverse();
+  const officeRotation = [market.lakeview, market.lakeview, ...market.otherOffices];
   const bookings: PastBooking[] = [];
   for (const [providerIndex, provider] of [market.hygienist, ...market.otherHygienists.slice(0, 4)].entries()) {
     for (const [dateIndex, date] of workdays.slice(0, 9 - providerIndex * 2).entries()) {
-      const office = market.otherOffices[(providerIndex + dateIndex + 5) % 7] ?? market.lakeview;
+      const office = officeRotation[(providerIndex + dateIndex) % officeRotation.length] ?? market.lakeview;
       const shiftId = await postShift(office, date, {
         rateCents: 49_00 + ((providerIndex + dateIndex) % 6) * 2_00,
         recareMinutes: 60,

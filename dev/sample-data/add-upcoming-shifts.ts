@@ -1,4 +1,5 @@
 import { toClockTime, toMinutes } from '@dental-shifts/domain/clock-time';
+import { hiringApi } from '@dental-shifts/domain/hiring/api';
 import { addDays, getWeekday } from '@dental-shifts/domain/local-date';
 import { messagingApi } from '@dental-shifts/domain/messaging/api';
 import { pingsApi } from '@dental-shifts/domain/pings/api';
@@ -80,10 +81,7 @@ async function addOtherOfficesShifts({ otherOffices, hygienist }: Market, getWor
   }
 }
 
-async function addLakeviewShifts(
-  { lakeview, oakBranchId, assistant, dentist }: Market,
-  getWorkday: GetWorkday,
-): Promise<void> {
+async function addLakeviewShifts({ lakeview, assistant, dentist }: Market, getWorkday: GetWorkday): Promise<void> {
   const assistantShiftId = await postShift(lakeview, getWorkday(3), {
     role: 'assistant',
     arrivalTime: '08:45',
@@ -103,12 +101,21 @@ async function addLakeviewShifts(
       payrollType: '1099',
     }),
   );
-  await postShift(lakeview, getWorkday(5), {
+}
+
+/** One of the pinged hygienists applies, and the other is not interested. */
+async function addPingedShift({ lakeview, oakBranchId, otherHygienists }: Market, date: string): Promise<void> {
+  const shiftId = await postShift(lakeview, date, {
     branchId: oakBranchId,
     rateCents: 56_00,
     recareMinutes: 60,
     allowsInstantBooking: true,
   });
+  for (const [index, hygienist] of otherHygienists.slice(5, 7).entries()) {
+    await lakeview.call(pingsApi.sendPings, { shiftId, providerIds: [hygienist.id] });
+    if (index === 0) await applyToShift(hygienist, shiftId);
+    else await hygienist.call(pingsApi.declinePing, { shiftId });
+  }
 }
 
 async function addSeries({ lakeview, otherHygienists }: Market, workdays: string[]): Promise<void> {
@@ -122,7 +129,8 @@ async function addSeries({ lakeview, otherHygienists }: Market, workdays: string
     notes: 'Covering a parental leave.',
   });
   for (const [index, applicant] of otherHygienists.slice(3, 5).entries()) {
-    for (const shiftId of shiftIds.slice(index * 4)) await applyToShift(applicant, shiftId);
+    const shifts = shiftIds.slice(index * 4).map((shiftId) => ({ shiftId, shiftVersion: 1 }));
+    await applicant.call(hiringApi.applyToShifts, { shifts });
   }
 }
 
@@ -132,6 +140,7 @@ export async function addUpcomingShifts(market: Market, today: string, currentTi
 
   await addOtherOfficesShifts(market, getWorkday);
   await addSeries(market, workdays);
+  await addPingedShift(market, getWorkday(5));
   await addLakeviewShifts(market, getWorkday);
   await addShortNoticeShift(market, today, currentTime);
   await addBookingWithConversation(market, getWorkday(0));
