@@ -3,17 +3,18 @@ import { postShift } from '../../dev/fixtures/shifts';
 import { NEXT_MONDAY } from '../support/test-server';
 import { getBell } from './support/booking-locators';
 import { test } from './support/booking-test';
-import { getButton, getScreen, getSheet } from './support/locators';
+import { getButton, getScreen } from './support/locators';
 
 test('a ping leads from Browse to a booking', async ({ office, provider, openApp }) => {
   await postShift(office, NEXT_MONDAY);
   const officePage = await openApp(office, '/browse');
   const providerPage = await openApp(provider);
+  const shiftRow = officePage.getByRole('group', { name: 'Monday, March 8' });
   const pingCard = officePage.getByRole('group', { name: 'Hana Sample' });
 
   await getButton(officePage, /^Hana Sample/).click();
-  await getButton(officePage, 'Ping for a shift').click();
-  await getButton(getSheet(officePage), /^Monday, March 8/).click();
+  await getButton(shiftRow, 'Ping').click();
+  await expect(shiftRow).toContainText('Waiting');
   await getButton(officePage, 'Back').click();
   await officePage.getByRole('tab', { name: 'Pings' }).click();
   await expect(pingCard).toContainText('Waiting');

@@ -11,16 +11,35 @@ import { IconText } from '../../ui/notice';
 import { Hint, Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
 
-interface ProviderIdentityProps {
+interface ProviderBadgesProps {
   provider: ProviderSummary;
-  showsRole?: boolean;
   /** More badges. */
   children?: ReactNode;
 }
 
+export function ProviderBadges({ provider, children }: ProviderBadgesProps): ReactNode {
+  const { verifiedStates, distanceMiles } = provider;
+  return (
+    <Row gap={4} isWrapping>
+      {verifiedStates.length > 0 && (
+        <Badge tone="accent" icon="verified" label={`Verified in ${verifiedStates.join(', ')}`} />
+      )}
+      {provider.isFavorite && <Badge tone="accent" icon="heart" label="Favorite" />}
+      {distanceMiles !== null && (
+        <Badge icon="pin" label={distanceMiles === 0 ? 'Under 1 mi away' : `${distanceMiles} mi away`} />
+      )}
+      {children}
+    </Row>
+  );
+}
+
+interface ProviderIdentityProps extends ProviderBadgesProps {
+  showsRole?: boolean;
+}
+
 /** A provider's name and record, as an office sees them. */
 export function ProviderIdentity({ provider, showsRole, children }: ProviderIdentityProps): ReactNode {
-  const { fullName, rating, reliability, completedShiftCount, verifiedStates, distanceMiles } = provider;
+  const { fullName, rating, reliability, completedShiftCount } = provider;
   return (
     <Stack>
       <Row gap={12}>
@@ -36,16 +55,7 @@ export function ProviderIdentity({ provider, showsRole, children }: ProviderIden
           </IconText>
         </Stack>
       </Row>
-      <Row gap={4} isWrapping>
-        {verifiedStates.length > 0 && (
-          <Badge tone="accent" icon="verified" label={`Verified in ${verifiedStates.join(', ')}`} />
-        )}
-        {provider.isFavorite && <Badge tone="accent" icon="heart" label="Favorite" />}
-        {distanceMiles !== null && (
-          <Badge icon="pin" label={distanceMiles === 0 ? 'Under 1 mi away' : `${distanceMiles} mi away`} />
-        )}
-        {children}
-      </Row>
+      <ProviderBadges provider={provider}>{children}</ProviderBadges>
     </Stack>
   );
 }

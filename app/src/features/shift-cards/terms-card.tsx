@@ -3,8 +3,9 @@ import { formatMoney } from '@dental-shifts/domain/money';
 import { PAYROLL_LABELS, type ShiftSummary } from '@dental-shifts/domain/shifts/shift-summary';
 import { calculateTotalCents, formatPaidHours } from '@dental-shifts/domain/shifts/terms';
 import type { ReactNode } from 'react';
-import { Card, Divider, Row, Stack } from '../../ui/layout';
+import { Card, Divider, Row } from '../../ui/layout';
 import { Hint, Text } from '../../ui/text';
+import { FactGrid } from './fact-grid';
 
 export function HourlyRate({ rateCents }: { rateCents: number }): ReactNode {
   return (
@@ -12,17 +13,6 @@ export function HourlyRate({ rateCents }: { rateCents: number }): ReactNode {
       {formatMoney(rateCents)}
       <Hint>/h</Hint>
     </Text>
-  );
-}
-
-function Term({ label, value }: { label: string; value: string }): ReactNode {
-  return (
-    <Stack gap={0} style={{ flexBasis: '47%' }}>
-      <Hint>{label}</Hint>
-      <Text isStrong style={{ fontSize: 15 }}>
-        {value}
-      </Text>
-    </Stack>
   );
 }
 
@@ -45,12 +35,14 @@ export function TermsCard({
         </Hint>
       </Row>
       <Divider />
-      <Row gap={12} align="flex-start" isWrapping>
-        <Term label="Arrival time" value={formatTime(terms.arrivalTime)} />
-        {recareMinutes !== null && <Term label="Recare time" value={`${recareMinutes} min per patient`} />}
-        <Term label="Unpaid break" value={terms.breakMinutes > 0 ? `${terms.breakMinutes} min` : 'None'} />
-        <Term label="Payroll" value={`${PAYROLL_LABELS[payrollType]}, paid by office`} />
-      </Row>
+      <FactGrid
+        valuesByLabel={{
+          'Arrival time': formatTime(terms.arrivalTime),
+          'Recare time': recareMinutes === null ? '' : `${recareMinutes} min per patient`,
+          'Unpaid break': terms.breakMinutes > 0 ? `${terms.breakMinutes} min` : 'None',
+          Payroll: `${PAYROLL_LABELS[payrollType]}, paid by office`,
+        }}
+      />
       <Hint variant="caption">The office pays directly. Dental Shifts moves no money.</Hint>
     </Card>
   );

@@ -14,6 +14,7 @@ import { Screen } from '../../ui/screen';
 import { Hint, Text } from '../../ui/text';
 import { useIsSplit } from '../../ui/theme';
 import { createTermsSchema, type PostingValues } from './posting-values';
+import { Columns } from './split-layout';
 import { TermsFields } from './terms-fields';
 
 function PostingFooter({ form, submitLabel }: Pick<PostingFormProps, 'form' | 'submitLabel'>): ReactNode {
@@ -54,6 +55,21 @@ export function PostingForm({ title, submitLabel, form, branches, notice, render
   const isSplit = useIsSplit();
   const branch = branches.find(({ id }) => id === form.values.branchId);
   const hasOneBranch = branches.length === 1 && branch !== undefined;
+  const branchRoleAndDates = (
+    <>
+      {!hasOneBranch && (
+        <SelectField
+          form={form}
+          name="branchId"
+          label="Branch"
+          icon="building"
+          options={branches.map(({ id, name }) => ({ value: id, label: name }))}
+        />
+      )}
+      <ChipsField form={form} name="role" label="Role" options={toOptions(ROLE_LABELS)} />
+      {branch && renderDates(branch.today)}
+    </>
+  );
   return (
     <Screen
       title={title}
@@ -66,24 +82,7 @@ export function PostingForm({ title, submitLabel, form, branches, notice, render
         </>
       }
     >
-      <Stack gap={isSplit ? 32 : 12} style={isSplit && { flexDirection: 'row' }}>
-        <Stack isFlexible={isSplit}>
-          {!hasOneBranch && (
-            <SelectField
-              form={form}
-              name="branchId"
-              label="Branch"
-              icon="building"
-              options={branches.map(({ id, name }) => ({ value: id, label: name }))}
-            />
-          )}
-          <ChipsField form={form} name="role" label="Role" options={toOptions(ROLE_LABELS)} />
-          {branch && renderDates(branch.today)}
-        </Stack>
-        <Stack isFlexible={isSplit}>
-          <TermsFields form={form} />
-        </Stack>
-      </Stack>
+      <Columns left={branchRoleAndDates} right={<TermsFields form={form} />} />
       <DiscardGuard isActive={form.hasUnsavedChanges} />
     </Screen>
   );

@@ -11,7 +11,7 @@ import { Screen, ScrollArea } from '../../ui/screen';
 import { SectionTitle } from '../../ui/text';
 import { SeriesApplicantCard } from '../applications/series-applicant-card';
 import { useBatchReport } from '../shift-cards/use-batch-report';
-import { DetailPane } from './detail-pane';
+import { DetailPane } from './split-layout';
 import { SeriesDates } from './series-dates';
 import { SuggestionsLink } from './suggestions-link';
 
@@ -74,7 +74,7 @@ export function SeriesScreen({ route }: ScreenProps<'Series'>): ReactNode {
 export function SeriesPane({ seriesId }: { seriesId: string }): ReactNode {
   const query = useApiQuery(shiftsApi.listSeriesShifts, { seriesId });
   return (
-    <DetailPane {...getHeader(query.data)}>
+    <DetailPane label="Selected series" {...getHeader(query.data)}>
       <ScrollArea>
         <QueryView query={query}>{(shifts) => <SeriesDetails seriesId={seriesId} shifts={shifts} />}</QueryView>
       </ScrollArea>
