@@ -1,4 +1,4 @@
-import { serializeError } from '@dental-shifts/server/core/log-serializers';
+import { serializeError } from '@dental-shifts/server/core/logging';
 import { features } from '@dental-shifts/server/features';
 import { expect } from 'vitest';
 import { sharedServerTest as test } from '../support/api-test';

@@ -4,7 +4,7 @@ import cors from '@fastify/cors';
 import { fastify, type FastifyInstance } from 'fastify';
 import type { Config } from '../config';
 import { handleError } from './handle-error';
-import { serializeError, serializeRequest } from './log-serializers';
+import { RequestLogController, serializeError, serializeRequest } from './logging';
 import { serveOpenApiDocument } from './openapi';
 import { addSecurityHeaders } from './security-headers';
 
@@ -20,6 +20,7 @@ export async function createHttpServer(config: Config): Promise<FastifyInstance>
     genReqId: () => randomUUID(),
     requestTimeout: REQUEST_TIMEOUT_MS,
     logger: { level: config.LOG_LEVEL, serializers: { req: serializeRequest, err: serializeError } },
+    logController: new RequestLogController(),
     frameworkErrors: handleError,
   });
   http.addHook('onRequest', (request, reply, done) => {
@@ -31,7 +32,7 @@ export async function createHttpServer(config: Config): Promise<FastifyInstance>
     if (!http.server.listening) http.server.closeIdleConnections();
     done();
   });
-  await addSecurityHeaders(http);
+  addSecurityHeaders(http);
   http.removeContentTypeParser('text/plain');
   http.setErrorHandler(handleError);
   if (config.APP_URL) {

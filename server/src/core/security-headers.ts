@@ -1,5 +1,6 @@
-import helmet from '@fastify/helmet';
+import { SOCKET_PATH } from '@dental-shifts/domain/channels';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 
 const CONTENT_SECURITY_POLICY = {
   defaultSrc: ["'none'"],
@@ -17,12 +18,18 @@ const CONTENT_SECURITY_POLICY = {
   frameAncestors: ["'none'"],
 };
 
-export async function addSecurityHeaders(http: FastifyInstance): Promise<void> {
-  await http.register(helmet, {
+/** Calls helmet directly, because @fastify/helmet parses the options again for every request. */
+export function addSecurityHeaders(http: FastifyInstance): void {
+  const setHeaders = helmet({
     contentSecurityPolicy: { useDefaults: false, directives: CONTENT_SECURITY_POLICY },
     // Google's consent popup returns its result through `window.opener`, which this policy would clear.
     crossOriginOpenerPolicy: false,
     strictTransportSecurity: { includeSubDomains: false },
     xFrameOptions: { action: 'deny' },
+  });
+  http.addHook('onRequest', (request, reply, done) => {
+    // An upgrade never sends these headers, but each socket would keep a copy of them in memory.
+    if (request.url === SOCKET_PATH) done();
+    else setHeaders(request.raw, reply.raw, () => done());
   });
 }

@@ -32,8 +32,7 @@ export async function serveSockets(http: FastifyInstance, server: ServerContext)
     },
   });
 
-  // An upgrade never sends the security headers, but each socket would keep a copy of them in memory.
-  http.get(SOCKET_PATH, { websocket: true, helmet: false }, (socket) => {
+  http.get(SOCKET_PATH, { websocket: true }, (socket) => {
     if (listener.isConnected()) handleSocket(server, index, socket);
     else socket.close(TRY_AGAIN_CLOSE_CODE);
   });

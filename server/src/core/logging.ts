@@ -1,4 +1,4 @@
-import type { FastifyRequest } from 'fastify';
+import { LogController, type FastifyReply, type FastifyRequest } from 'fastify';
 import pg from 'pg';
 
 /** The SQLSTATE class whose messages quote the offending value. */
@@ -9,6 +9,19 @@ interface LoggedError {
   type: string;
   message: string;
   stack: string;
+}
+
+/** Logs one line per request, with both route and status. Fastify's default splits them over two lines. */
+export class RequestLogController extends LogController {
+  override incomingRequest(request: FastifyRequest): void {
+    request.log.debug({ req: request }, 'incoming request');
+  }
+
+  override requestCompleted(error: Error | null | undefined, request: FastifyRequest, reply: FastifyReply): void {
+    const fields = { res: reply, req: request, responseTime: reply.elapsedTime };
+    if (error) reply.log.error({ ...fields, err: error }, 'request errored');
+    else reply.log.info(fields, 'request completed');
+  }
 }
 
 /** The route pattern is logged instead of the URL, whose parameters can hold tokens and coordinates. */
