@@ -2,6 +2,7 @@ import type { UserKind } from '@dental-shifts/domain/auth/api';
 import type { Access } from '@dental-shifts/domain/endpoint';
 import { ApiError } from '@dental-shifts/domain/errors';
 import { guestTokenSchema } from '@dental-shifts/domain/support/api';
+import type { SearchProfile } from './providers';
 
 /** The signed-in user behind a request or socket. A provider's id is their user id. */
 export interface Actor {
@@ -10,6 +11,8 @@ export interface Actor {
   kind: UserKind;
   officeId: string | null;
   isSuspended: boolean;
+  /** Read with the session, which saves a round trip in every list of shifts. Null without a provider profile. */
+  searchProfile: SearchProfile | null;
 }
 
 export interface OfficeActor extends Actor {

@@ -3,6 +3,7 @@ import type { ServerContext } from '../core/context';
 import { definePreparedQuery, type Bind } from '../core/prepared-query';
 import { hashText } from '../core/secrets';
 import type { Actor } from './actor';
+import { SEARCH_PROFILE } from './providers';
 
 const PERSISTENT_IDLE_TIMEOUT_MS = 90 * DAY_MS;
 const TEMPORARY_IDLE_TIMEOUT_MS = 12 * HOUR_MS;
@@ -18,6 +19,7 @@ const findSessions = definePreparedQuery((db, bind: Bind<{ tokenHash: string }>)
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .select(['sessions.id', 'userId', 'isPersistent', 'expiresAt', 'kind', 'officeId', 'suspendedAt'])
+    .select(SEARCH_PROFILE.as('searchProfile'))
     .where('tokenHash', '=', bind('tokenHash')),
 );
 
@@ -31,6 +33,6 @@ export async function authenticateToken({ db, services }: ServerContext, token: 
   if (expiresAt > addMilliseconds(session.expiresAt, EXTENSION_INTERVAL_MS)) {
     await db.updateTable('sessions').set({ expiresAt }).where('id', '=', session.id).execute();
   }
-  const { id: sessionId, userId, kind, officeId, suspendedAt } = session;
-  return { sessionId, userId, kind, officeId, isSuspended: suspendedAt !== null };
+  const { id: sessionId, userId, kind, officeId, suspendedAt, searchProfile } = session;
+  return { sessionId, userId, kind, officeId, searchProfile, isSuspended: suspendedAt !== null };
 }

@@ -1,50 +1,43 @@
 import { ApiError } from '@dental-shifts/domain/errors';
-import type { SelectQueryBuilder } from 'kysely';
+import { sql } from 'kysely';
 import type { Transaction } from '../core/context';
 import type { Database, Row } from '../core/database';
-import type { DB } from '../core/database-types';
-import { definePreparedQuery, type Bind, type Value } from '../core/prepared-query';
 import { lockProviders } from './locks';
 
-const SEARCH_COLUMNS = [
-  'id',
-  'role',
-  'commuteMiles',
-  'searchLocationLabel',
-  'originLatitude',
-  'originLongitude',
-] as const;
-
 export type ProviderWithProfile = Row<'providers'> & Row<'providerProfiles'>;
-type SearchProfile = Pick<ProviderWithProfile, (typeof SEARCH_COLUMNS)[number]>;
+
+/** The part of the profile that every list of shifts needs. */
+export type SearchProfile = Pick<
+  ProviderWithProfile,
+  'id' | 'role' | 'commuteMiles' | 'searchLocationLabel' | 'originLatitude' | 'originLongitude'
+>;
+
+/** SQL on `users`. */
+export const SEARCH_PROFILE = sql<SearchProfile | null>`(
+  SELECT json_build_object(
+    'id', providers.id, 'role', role, 'commuteMiles', commute_miles, 'searchLocationLabel', search_location_label,
+    'originLatitude', origin_latitude, 'originLongitude', origin_longitude
+  )
+  FROM providers JOIN provider_profiles ON provider_profiles.provider_id = providers.id
+  WHERE providers.id = users.id
+)`;
 
 function createMissingProfileError(): ApiError {
   return new ApiError('conflict', 'Finish setting up your profile first.');
 }
 
-function selectProfile(
-  db: Database,
-  providerId: Value<string>,
-): SelectQueryBuilder<DB, 'providers' | 'providerProfiles', object> {
+export function loadOwnProfile(db: Database, providerId: string): Promise<ProviderWithProfile> {
   return db
     .selectFrom('providers')
     .innerJoin('providerProfiles', 'providerProfiles.providerId', 'providers.id')
-    .where('providers.id', '=', providerId);
+    .selectAll()
+    .where('providers.id', '=', providerId)
+    .executeTakeFirstOrThrow(createMissingProfileError);
 }
 
-export function loadOwnProfile(db: Database, providerId: string): Promise<ProviderWithProfile> {
-  return selectProfile(db, providerId).selectAll().executeTakeFirstOrThrow(createMissingProfileError);
-}
-
-const findSearchProfiles = definePreparedQuery((db, bind: Bind<{ providerId: string }>) =>
-  selectProfile(db, bind('providerId')).select(SEARCH_COLUMNS),
-);
-
-/** The part of the profile that every list of shifts needs. */
-export async function loadSearchProfile(db: Database, providerId: string): Promise<SearchProfile> {
-  const [profile] = await findSearchProfiles(db, { providerId });
-  if (!profile) throw createMissingProfileError();
-  return profile;
+export function getSearchProfile({ searchProfile }: { searchProfile: SearchProfile | null }): SearchProfile {
+  if (!searchProfile) throw createMissingProfileError();
+  return searchProfile;
 }
 
 export async function lockProvider(tx: Transaction, providerId: string): Promise<Row<'providers'>> {

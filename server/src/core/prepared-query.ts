@@ -1,3 +1,4 @@
+import assert from 'node:assert';
 import { sql, type Compilable, type CompiledQuery, type Expression, type RawBuilder } from 'kysely';
 import { registerPreparedStatement, type Database } from './database';
 
@@ -9,10 +10,6 @@ export type Bind<Input> = <Name extends keyof Input>(name: Name) => RawBuilder<I
 
 export type PreparedQuery<Input, Output> = (db: Database, input: Input) => Promise<Output[]>;
 
-class Placeholder {
-  constructor(readonly name: PropertyKey) {}
-}
-
 /**
  * For the hottest reads, where building and planning the SQL would cost more than running it. `buildQuery` runs once,
  * and PostgreSQL keeps the plan, so one plan must suit every input.
@@ -20,16 +17,21 @@ class Placeholder {
 export function definePreparedQuery<Input, Output>(
   buildQuery: (db: Database, bind: Bind<Input>) => Compilable<Output>,
 ): PreparedQuery<Input, Output> {
-  let template: CompiledQuery<Output> | undefined;
+  const parameterNames: (keyof Input)[] = [];
+  const bind: Bind<Input> = (name) => {
+    if (!parameterNames.includes(name)) parameterNames.push(name);
+    return sql.raw(`$${parameterNames.indexOf(name) + 1}`);
+  };
+
+  let statement: CompiledQuery<Output> | undefined;
   return async (db, input) => {
-    if (!template) {
-      template = buildQuery(db, (name) => sql`${new Placeholder(name)}`).compile();
-      registerPreparedStatement(template.sql);
+    if (!statement) {
+      statement = buildQuery(db, bind).compile();
+      registerPreparedStatement(statement.sql);
     }
-    const parameters = template.parameters.map((value) =>
-      value instanceof Placeholder ? input[value.name as keyof Input] : value,
-    );
-    const { rows } = await db.executeQuery<Output>({ ...template, parameters });
+    assert(statement.parameters.length === 0, 'buildQuery must pass every value through bind or sql.lit');
+    const parameters = parameterNames.map((name) => input[name]);
+    const { rows } = await db.executeQuery<Output>({ ...statement, parameters });
     return rows;
   };
 }

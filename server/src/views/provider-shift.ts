@@ -11,10 +11,10 @@ import { selectShiftSummaries, toShiftSummary, type ShiftSummaryQuery, type Shif
 
 type OwnApplication = Pick<Row<'applications'>, 'status' | 'endReason' | 'rateCents' | 'startTime' | 'endTime'> & {
   appliedAt: string;
+  postedArrivesAt: string;
 };
 
 export interface ProviderShiftRow extends ShiftSummaryRow, Coordinates {
-  arrivesAt: Date;
   bookingId: string | null;
   hasClash: boolean;
   application: OwnApplication | null;
@@ -35,13 +35,13 @@ export function selectProviderShifts(db: Database, providerId: Value<string>): S
   return selectShiftSummaries(db, { userId: providerId, officeId: null }).select([
     'shifts.latitude',
     'shifts.longitude',
-    'shifts.arrivesAt',
     'bookings.id as bookingId',
     sql<boolean>`shifts.status = 'open' AND ${hasOverlappingBooking(providerId, postedPeriod)}`.as('hasClash'),
     sql<OwnApplication | null>`(
       SELECT json_build_object(
         'status', status, 'endReason', end_reason, 'appliedAt', applied_at, 'rateCents', rate_cents,
-        'startTime', to_char(start_time, 'HH24:MI'), 'endTime', to_char(end_time, 'HH24:MI')
+        'startTime', to_char(start_time, 'HH24:MI'), 'endTime', to_char(end_time, 'HH24:MI'),
+        'postedArrivesAt', shifts.arrives_at
       )
       FROM applications WHERE shift_id = shifts.id AND provider_id = ${providerId}
     )`.as('application'),
@@ -59,7 +59,11 @@ export function toProviderShift(row: ProviderShiftRow, origin: Coordinates, now:
       status: application.status,
       endReason: application.endReason,
       terms: applyOffer(row, application),
-      hasLapsed: hasApplicationLapsed({ ...application, appliedAt: new Date(application.appliedAt) }, row, now),
+      hasLapsed: hasApplicationLapsed(
+        { appliedAt: new Date(application.appliedAt), startTime: application.startTime },
+        { arrivesAt: new Date(application.postedArrivesAt), startTime: row.startTime },
+        now,
+      ),
     },
   });
 }

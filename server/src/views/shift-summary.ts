@@ -27,11 +27,12 @@ const SHIFT_COLUMNS = [
   'zip',
 ] as const;
 
-type AgreedColumn = 'rateCents' | 'arrivalTime' | 'startTime' | 'endTime' | 'startsAt';
+type AgreedColumn = 'rateCents' | 'arrivalTime' | 'startTime' | 'endTime';
 
 export interface ShiftSummaryRow extends Pick<Row<'shifts'>, (typeof SHIFT_COLUMNS)[number] | AgreedColumn> {
   /** The sort key of paged lists, which a negotiated start does not change. */
   postedStartsAt: Date;
+  agreedStartsAt: Date | null;
   officeName: string;
   branchName: string;
 }
@@ -58,7 +59,8 @@ export function selectShiftSummaries(
     .innerJoin('branches', 'branches.id', 'shifts.branchId')
     .leftJoin('bookings', (join) =>
       join
-        .onRef('bookings.shiftId', '=', 'shifts.id')
+        // An open shift has no live booking, and a null key skips the index lookup.
+        .on('bookings.shiftId', '=', sql<string>`CASE WHEN shifts.status <> 'open' THEN shifts.id END`)
         .on('bookings.status', '<>', sql.lit('cancelled'))
         // With "=", the planner may read the viewer's whole booking history through the index on this column.
         .on(
@@ -72,11 +74,11 @@ export function selectShiftSummaries(
       'offices.name as officeName',
       'branches.name as branchName',
       'shifts.startsAt as postedStartsAt',
+      'bookings.startsAt as agreedStartsAt',
       fn.coalesce('bookings.rateCents', 'shifts.rateCents').as('rateCents'),
       fn.coalesce('bookings.arrivalTime', 'shifts.arrivalTime').as('arrivalTime'),
       fn.coalesce('bookings.startTime', 'shifts.startTime').as('startTime'),
       fn.coalesce('bookings.endTime', 'shifts.endTime').as('endTime'),
-      fn.coalesce('bookings.startsAt', 'shifts.startsAt').as('startsAt'),
     ]);
 }
 
@@ -90,7 +92,7 @@ export function toShiftSummary(row: ShiftSummaryRow, now: Date): ShiftSummary {
     role: row.role,
     localDate: row.localDate,
     terms: { rateCents, arrivalTime, startTime, endTime, breakMinutes },
-    startsAt: row.startsAt.toISOString(),
+    startsAt: (row.agreedStartsAt ?? row.postedStartsAt).toISOString(),
     timeZoneLabel: getTimeZoneLabel(row.timeZone),
     payrollType: row.payrollType,
     isNegotiable: row.isNegotiable,

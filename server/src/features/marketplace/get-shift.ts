@@ -2,14 +2,14 @@ import { createNotFoundError } from '@dental-shifts/domain/errors';
 import { marketplaceApi } from '@dental-shifts/domain/marketplace/api';
 import { summarizeRatings } from '@dental-shifts/domain/ratings/rating-summary';
 import { sql } from 'kysely';
-import { loadSearchProfile } from '../../access/providers';
+import { getSearchProfile } from '../../access/providers';
 import { defineRoute } from '../../core/route';
 import { checkEligibility } from '../../views/eligibility';
 import { isBlockedPair, isFavorite } from '../../views/provider-conditions';
 import { chooseOrigin, selectProviderShifts, toProviderShift } from '../../views/provider-shift';
 
 export const getShift = defineRoute(marketplaceApi.getShift, async ({ db, actor, now }, input) => {
-  const profile = await loadSearchProfile(db, actor.userId);
+  const profile = getSearchProfile(actor);
   const officeId = sql.ref<string>('shifts.officeId');
   const isOwn = sql`shift_id = shifts.id AND provider_id = ${profile.id}`;
   const row = await selectProviderShifts(db, profile.id)

@@ -1,5 +1,5 @@
 import { marketplaceApi } from '@dental-shifts/domain/marketplace/api';
-import { loadSearchProfile } from '../../access/providers';
+import { getSearchProfile } from '../../access/providers';
 import { toPage } from '../../core/paging';
 import { defineRoute } from '../../core/route';
 import { getDateInZone } from '../../geo/time-zones';
@@ -7,7 +7,7 @@ import { chooseOrigin, toProviderShift } from '../../views/provider-shift';
 import { findListings, toSearchParameters } from './search-query';
 
 export const searchShifts = defineRoute(marketplaceApi.searchShifts, async ({ db, actor, now }, input) => {
-  const profile = await loadSearchProfile(db, actor.userId);
+  const profile = getSearchProfile(actor);
   const origin = chooseOrigin(profile, input);
   const { role = profile.role, maxMiles = profile.commuteMiles, fromDate, toDate, cursor } = input;
   const parameters = toSearchParameters({

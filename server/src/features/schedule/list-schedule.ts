@@ -2,7 +2,7 @@ import { DAY_MS, addMilliseconds } from '@dental-shifts/domain/duration';
 import { getMonthEnd, getMonthStart } from '@dental-shifts/domain/local-date';
 import { scheduleApi, type ScheduleList } from '@dental-shifts/domain/schedule/api';
 import { sql, type RawBuilder } from 'kysely';
-import { loadSearchProfile } from '../../access/providers';
+import { getSearchProfile } from '../../access/providers';
 import { loadPage } from '../../core/paging';
 import { defineRoute, type RequestContext } from '../../core/route';
 import { isBlockedPair } from '../../views/provider-conditions';
@@ -38,7 +38,7 @@ function selectScheduleShifts(
 }
 
 export const listMonthShifts = defineRoute(scheduleApi.listMonthShifts, async (context, { date }) => {
-  const origin = chooseOrigin(await loadSearchProfile(context.db, context.actor.userId));
+  const origin = chooseOrigin(getSearchProfile(context.actor));
   const shiftIds = buildScheduleShiftIds(context.actor.userId, ['booked', 'applied'], new Date(getMonthStart(date)));
   const rows = await selectScheduleShifts(context, shiftIds)
     .where((eb) => eb.between('localDate', getMonthStart(date), getMonthEnd(date)))
@@ -48,9 +48,9 @@ export const listMonthShifts = defineRoute(scheduleApi.listMonthShifts, async (c
 });
 
 export const listUpcomingShifts = defineRoute(scheduleApi.listUpcomingShifts, async (context, input) => {
-  const { db, actor, now } = context;
+  const { actor, now } = context;
   const { list, groupBy, cursor } = input;
-  const origin = chooseOrigin(await loadSearchProfile(db, actor.userId));
+  const origin = chooseOrigin(getSearchProfile(actor));
   const shiftIds = buildScheduleShiftIds(actor.userId, [list], addMilliseconds(now, -2 * DAY_MS));
   const group = groupBy === 'series' ? buildSeriesGroup(now, sql`sibling.id = ANY(${shiftIds})`) : SINGLE_SHIFT_GROUP;
   const query = selectScheduleShifts(context, shiftIds)
