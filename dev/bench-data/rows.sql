@@ -148,8 +148,8 @@ INSERT INTO staff_actions (staff_user_id, summary, path, created_at)
 SELECT staging.to_id('owner', 0), 'Verify a license', '/api/staff/licenses/' || id || '/verify', now() - number * interval '1 minute'
 FROM staging.providers;
 
-INSERT INTO request_log (request_key, user_id, input_hash, response, created_at)
-SELECT name, id, '', '{}', now() - number * interval '1 second' FROM staging.users;
+INSERT INTO request_log (request_key, input_hash, response, created_at)
+SELECT name, '', '{}', now() - number * interval '1 second' FROM staging.users;
 
 INSERT INTO rate_limits (key, points, expire)
 SELECT name, 1, extract(epoch FROM now() + interval '1 day') * 1000 FROM staging.users WHERE number % 10 = 0;

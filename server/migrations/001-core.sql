@@ -3,7 +3,6 @@ CREATE EXTENSION IF NOT EXISTS btree_gist;
 -- The stored response of each committed command, replayed when its request id is repeated.
 CREATE TABLE request_log (
   request_key text PRIMARY KEY,
-  user_id uuid,
   input_hash text NOT NULL,
   response jsonb,
   created_at timestamptz NOT NULL

@@ -42,7 +42,7 @@ async function runOnce<Result>(
   command: Command,
   work: () => Promise<Result>,
 ): Promise<Result> {
-  const { request, endpoint, input, uploadContent } = command;
+  const { endpoint, input, uploadContent } = command;
   // Signed instead of hashed, because the input may hold a password.
   const inputHash = signText(
     tx.config,
@@ -50,7 +50,7 @@ async function runOnce<Result>(
   );
   const claim = await tx.db
     .insertInto('requestLog')
-    .values({ requestKey, inputHash, userId: request.actor?.userId, createdAt: tx.now })
+    .values({ requestKey, inputHash, createdAt: tx.now })
     .onConflict((conflict) => conflict.doNothing())
     .returning('requestKey')
     .executeTakeFirst();
