@@ -7,7 +7,7 @@ import pTimeout from 'p-timeout';
 import type { ServerContext } from './context';
 import { createPool, getTimeoutOptions } from './database';
 import type { Feature } from './feature';
-import { JOB_TIMEOUT_MS, defineSweep, type JobContext, type RegisteredJob } from './jobs';
+import { JOB_TIMEOUT_MS, defineSweep, type JobContext, type RegisteredJob, type Sweep } from './jobs';
 import { purgeRateLimits } from './rate-limit';
 import { purgeRequestLog, runTransaction } from './transact';
 
@@ -37,6 +37,11 @@ const purgeExhaustedJobs = defineSweep('purge-exhausted-jobs', async ({ db }) =>
     WHERE attempts >= max_attempts AND locked_at IS NULL`.execute(db);
 });
 
+export function listSweeps(features: Feature[]): Sweep[] {
+  const featureSweeps = features.flatMap((feature) => feature.sweeps ?? []);
+  return [unlockAbandonedJobs, purgeExhaustedJobs, purgeRequestLog, purgeRateLimits, ...featureSweeps];
+}
+
 function createTask(server: ServerContext, job: RegisteredJob): Task {
   return (payload, helpers) => {
     const command = { now: server.services.clock.now(), commandId: randomUUID() };
@@ -53,13 +58,7 @@ function createTask(server: ServerContext, job: RegisteredJob): Task {
 
 export async function startJobRunner(server: ServerContext, features: Feature[]): Promise<JobRunner> {
   const { config, log } = server;
-  const sweeps = [
-    unlockAbandonedJobs,
-    purgeExhaustedJobs,
-    purgeRequestLog,
-    purgeRateLimits,
-    ...features.flatMap((feature) => feature.sweeps ?? []),
-  ];
+  const sweeps = listSweeps(features);
   const jobs = [...sweeps, ...features.flatMap((feature) => feature.jobs ?? [])];
 
   // A separate pool, so that the queue keeps moving when requests exhaust the main one.
