@@ -1,7 +1,6 @@
 import { HOUR_MS } from '@dental-shifts/domain/duration';
 import type { Endpoint, OutputOf, RequestOf } from '@dental-shifts/domain/endpoint';
 import type { Page } from '@dental-shifts/domain/paging';
-import { useIsFocused } from '@react-navigation/native';
 import {
   useInfiniteQuery,
   useQuery,
@@ -14,6 +13,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { callApi } from './api';
+import { useDeferredIsFocused } from './deferred-focus';
 
 export const API_QUERY_KEY = 'api';
 export const POLL_INTERVAL_MS = 30_000;
@@ -70,7 +70,7 @@ export function useApiQuery<E extends Endpoint>(
     refetchInterval: isPolled && POLL_INTERVAL_MS,
     staleTime: changesRarely ? HOUR_MS : 0,
     meta: { changesRarely },
-    subscribed: useIsFocused(),
+    subscribed: useDeferredIsFocused(),
   });
 }
 
@@ -94,7 +94,7 @@ export function createPagedQueryOptions<E extends Endpoint>(
 
 /** Like `useApiQuery`, for a paged endpoint. `data` holds the items of every page loaded so far. */
 export function usePagedQuery<E extends Endpoint>(endpoint: E, input: RequestOf<E>): PagedQuery<ItemOf<E>> {
-  return useInfiniteQuery({ ...createPagedQueryOptions(endpoint, input), subscribed: useIsFocused() });
+  return useInfiniteQuery({ ...createPagedQueryOptions(endpoint, input), subscribed: useDeferredIsFocused() });
 }
 
 function isPagedData(data: unknown): data is InfiniteData<unknown> {

@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer, type ParamListBase, type 
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ComponentProps, type ComponentType, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
+import { provideDeferredFocus } from '../core/deferred-focus';
 import { useColors } from '../ui/theme';
 import { createLinkProps } from './links';
 import type { ScreenTable, Tab } from './screen-table';
@@ -28,7 +29,7 @@ export function StackNavigator({ screens, tabs = [], layout }: StackNavigatorPro
   const [linkProps] = useState(() => createLinkProps(screens, tabs));
   return (
     <NavigationContainer {...linkProps} theme={useNavigationTheme()} documentTitle={{ formatter: formatDocumentTitle }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }} layout={layout}>
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={provideDeferredFocus} layout={layout}>
         {Object.entries(screens).map(([name, [, component]]) => (
           <Stack.Screen key={name} name={name} component={component as ComponentType<object>} />
         ))}

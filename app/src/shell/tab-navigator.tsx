@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
+import { provideDeferredFocus } from '../core/deferred-focus';
 import type { TabParams } from '../core/navigation';
 import { MonthlyCheckIn } from '../features/check-ins/monthly-check-in';
 import { usePush } from '../features/notifications/use-push';
@@ -24,6 +25,7 @@ export function TabNavigator({ tabs }: { tabs: Tab[] }): ReactNode {
       <Tabs.Navigator
         backBehavior={BACK_BEHAVIOR}
         screenOptions={{ headerShown: false }}
+        screenLayout={provideDeferredFocus}
         tabBar={({ state, navigation }) =>
           !isWide && (
             <BottomTabBar

@@ -10,7 +10,7 @@ interface StackProps extends ViewProps {
 }
 
 export function Stack({ gap = 12, align, isFlexible, style, ...props }: StackProps): ReactNode {
-  return <View {...props} style={[{ gap, alignItems: align }, isFlexible && { flex: 1 }, style]} />;
+  return <View {...props} style={[{ gap, alignItems: align }, isFlexible && styles.flexible, style]} />;
 }
 
 interface RowProps extends StackProps {
@@ -25,12 +25,7 @@ export function Row({ isWrapping, isSpread, style, ...props }: RowProps): ReactN
       gap={8}
       align="center"
       {...props}
-      style={[
-        { flexDirection: 'row' },
-        isWrapping && { flexWrap: 'wrap' },
-        isSpread && { justifyContent: 'space-between' },
-        style,
-      ]}
+      style={[styles.row, isWrapping && styles.wrapping, isSpread && styles.spread, style]}
     />
   );
 }
@@ -47,5 +42,9 @@ export function Divider(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  flexible: { flex: 1 },
+  row: { flexDirection: 'row' },
+  wrapping: { flexWrap: 'wrap' },
+  spread: { justifyContent: 'space-between' },
   card: { padding: 16, borderRadius: RADIUS.card, borderWidth: 1 },
 });

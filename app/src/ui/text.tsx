@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { FONT_FAMILY, MAX_FONT_SCALE, TYPE_SCALE, useColors, type ColorName } from './theme';
 
 interface TextProps extends NativeTextProps {
@@ -23,10 +23,11 @@ export function Text({
       maxFontSizeMultiplier={variant === 'title' ? MAX_FONT_SCALE.title : MAX_FONT_SCALE.default}
       {...props}
       style={[
-        { fontFamily: FONT_FAMILY, color: colors[color], flexShrink: 1, minWidth: 0 },
-        TYPE_SCALE[variant],
-        isStrong && { fontWeight: '600' },
-        isCentered && { textAlign: 'center' },
+        styles.text,
+        styles[variant],
+        isStrong && styles.strong,
+        isCentered && styles.centered,
+        { color: colors[color] },
         style,
       ]}
     />
@@ -49,3 +50,10 @@ export function SectionTitle({ children }: { children: string }): ReactNode {
     </Heading>
   );
 }
+
+const styles = StyleSheet.create({
+  ...TYPE_SCALE,
+  text: { fontFamily: FONT_FAMILY, flexShrink: 1, minWidth: 0 },
+  strong: { fontWeight: '600' },
+  centered: { textAlign: 'center' },
+});
