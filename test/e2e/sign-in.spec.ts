@@ -1,3 +1,4 @@
+import { DAY_MS } from '@dental-shifts/domain/duration';
 import { expect } from '@playwright/test';
 import { postShift } from '../../dev/fixtures/shifts';
 import { signIn } from '../support/credentials';
@@ -59,6 +60,16 @@ test('a link opened while signed out opens after sign-in', async ({ office, prov
 
   await expect(getScreen(page)).toContainText('Monday, March 8');
   await expect(page).toHaveURL(`/shifts/${shiftId}`);
+});
+
+test('a link opened with an expired session opens after sign-in', async ({ server, provider, openApp }) => {
+  const page = await openApp(provider, '/healthz');
+  server.clock.advanceBy(91 * DAY_MS);
+  await page.goto('/profile/reliability');
+
+  await signInAs(page, provider.email);
+
+  await expect(getTitle(page)).toHaveText('Reliability history');
 });
 
 test("after a sign-out, the next person starts at home and not on the previous one's screen", async ({

@@ -2,6 +2,7 @@ import type { Endpoint, OutputOf, RequestOf } from '@dental-shifts/domain/endpoi
 import { ApiError } from '@dental-shifts/domain/errors';
 import { assertSuccess, decodeResponse, encodeRequest } from '@dental-shifts/domain/http';
 import { environment } from '../platform/environment';
+import { deferCurrentPath } from './deferred-link';
 import { ensureGuestToken } from './guest-token';
 import { clearSession, getSession } from './session';
 import { showToast } from './toasts';
@@ -50,6 +51,7 @@ export async function fetchApi<E extends Endpoint>(
 
   if (response.status === 401 && token && token === getSession()?.token) {
     showToast('You were signed out', 'error');
+    deferCurrentPath();
     void clearSession();
   }
   await assertSuccess(response);

@@ -1,7 +1,13 @@
 import { APP_SCHEME } from '@dental-shifts/domain/calendar/api';
-import { getStateFromPath, type InitialState, type LinkingOptions } from '@react-navigation/native';
+import {
+  getPathFromState,
+  getStateFromPath,
+  type InitialState,
+  type LinkingOptions,
+  type NavigationState,
+} from '@react-navigation/native';
 import { Linking, Platform } from 'react-native';
-import { clearDeferredPath, deferPath, getDeferredPath } from '../core/deferred-link';
+import { clearDeferredPath, deferPath, getDeferredPath, setCurrentPath } from '../core/deferred-link';
 import type { StackParams } from '../core/navigation';
 import { consentBrowser } from '../platform/consent-browser';
 import { environment } from '../platform/environment';
@@ -16,6 +22,7 @@ interface LinkProps {
   /** Undefined leaves the first screen to the launch URL. */
   initialState: InitialState | undefined;
   onReady: () => void;
+  onStateChange: (state: NavigationState | undefined) => void;
 }
 
 const SIGN_IN_STATE = { routes: [{ name: 'Welcome' }, { name: 'SignIn' }] };
@@ -33,10 +40,17 @@ function createPathConfig(screens: ScreenTable, tabs: Tab[]): PathConfig {
   };
 }
 
-/** A screen whose path starts with a tab's, such as `/settings/delegates`, opens over that tab. */
+/** The tab that a linked screen opens over, such as Settings for `/settings/delegates`. */
+function findParentTab(path: string, tabs: Tab[]): Tab | undefined {
+  const relativePath = path.replace(/^\//, '');
+  return tabs.find((tab) =>
+    [`${tab.path}/`, ...(tab.childPaths ?? [])].some((prefix) => relativePath.startsWith(prefix)),
+  );
+}
+
 function parsePath(path: string, config: PathConfig, tabs: Tab[]): LinkedState {
   const state = getStateFromPath(path, config);
-  const parentTab = tabs.find((tab) => path.replace(/^\//, '').startsWith(`${tab.path}/`));
+  const parentTab = findParentTab(path, tabs);
   if (!state || !parentTab) return state;
   const tabsRoute = { name: 'Tabs', state: { routes: [{ name: parentTab.name }] } };
   return { ...state, routes: [tabsRoute, ...state.routes.slice(1)] };
@@ -60,6 +74,7 @@ export function createLinkProps(screens: ScreenTable, tabs: Tab[]): LinkProps {
     getInitialURL: () => (isFirstNavigator ? Linking.getInitialURL() : null),
     filter: (url) => !consentBrowser.isAwaitingLink?.(url),
     getStateFromPath(path) {
+      setCurrentPath(path);
       const state = parsePath(path, config, tabs);
       if (state) return state;
       if (isSetUp || !receivesNewLinks) return homeState;
@@ -76,7 +91,9 @@ export function createLinkProps(screens: ScreenTable, tabs: Tab[]): LinkProps {
     // React can discard a render, so the links count as opened only once the navigator has mounted.
     onReady() {
       hasMountedNavigator = true;
+      if (!isFirstNavigator) setCurrentPath(deferredPath ?? '/');
       if (isSetUp) clearDeferredPath();
     },
+    onStateChange: (state) => state && setCurrentPath(getPathFromState(state, config)),
   };
 }

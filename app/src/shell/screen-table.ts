@@ -10,5 +10,7 @@ export interface Tab {
   label: string;
   icon: IconName;
   path: string;
+  /** The paths of this tab's screens that do not start with `path`. */
+  childPaths?: string[];
   component: ComponentType;
 }

@@ -57,6 +57,8 @@ const PARTY_SCREENS: ScreenTable = {
   ...ACCOUNT_SCREENS,
 };
 
+const ACCOUNT_PATHS = ['support', 'onboarding-call', 'mobile-number', 'blocked', 'delete-account'];
+
 const MESSAGES_TAB: Tab = {
   name: 'Messages',
   label: 'Messages',
@@ -69,7 +71,14 @@ export const PROVIDER_TABS: Tab[] = [
   { name: 'Marketplace', label: 'Marketplace', icon: 'search', path: 'marketplace', component: MarketplaceScreen },
   { name: 'Schedule', label: 'My Schedule', icon: 'calendar', path: 'schedule', component: ScheduleScreen },
   MESSAGES_TAB,
-  { name: 'Profile', label: 'Profile', icon: 'person', path: 'profile', component: ProfileScreen },
+  {
+    name: 'Profile',
+    label: 'Profile',
+    icon: 'person',
+    path: 'profile',
+    childPaths: ACCOUNT_PATHS,
+    component: ProfileScreen,
+  },
 ];
 
 export const PROVIDER_SCREENS: ScreenTable = {
@@ -91,7 +100,14 @@ export const OFFICE_TABS: Tab[] = [
   { name: 'Browse', label: 'Browse', icon: 'people', path: 'browse', component: BrowseScreen },
   { name: 'Pings', label: 'Pings', icon: 'send', path: 'pings', component: PingsScreen },
   MESSAGES_TAB,
-  { name: 'Settings', label: 'Settings', icon: 'settings', path: 'settings', component: SettingsScreen },
+  {
+    name: 'Settings',
+    label: 'Settings',
+    icon: 'settings',
+    path: 'settings',
+    childPaths: ACCOUNT_PATHS,
+    component: SettingsScreen,
+  },
 ];
 
 export const DELEGATE_SCREENS: ScreenTable = {
