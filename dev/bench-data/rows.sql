@@ -102,8 +102,8 @@ SELECT id, id, role, full_name, false, state, 'L-' || number, current_date + 100
   CASE WHEN number % 101 = 100 THEN 'pending'::license_status WHEN number % 11 = 10 THEN 'rejected' ELSE 'verified' END
 FROM staging.providers;
 
-INSERT INTO uploads (id, owner_user_id, file_name, content_type, byte_count, created_at, attached_at)
-SELECT id, id, 'license.jpg', 'image/jpeg', 200000, now(), now() FROM staging.providers;
+INSERT INTO uploads (id, owner_user_id, file_name, content_type, created_at, attached_at)
+SELECT id, id, 'license.jpg', 'image/jpeg', now(), now() FROM staging.providers;
 
 INSERT INTO documents (provider_id, license_id, upload_id, kind)
 SELECT id, id, id, 'license' FROM staging.providers;

@@ -5,7 +5,6 @@ CREATE TABLE uploads (
   guest_token_hash text,
   file_name text NOT NULL,
   content_type text NOT NULL,
-  byte_count integer NOT NULL,
   created_at timestamptz NOT NULL,
   -- NULL until a document or ticket message references the upload.
   attached_at timestamptz,

@@ -15,14 +15,7 @@ export const uploadFile = defineRoute(uploadsApi.uploadFile, async (context, inp
 
   // The row comes first, so that no stored file is ever without one. A retry gets the same id and rewrites the file.
   const id = await context.transact(async (tx) => {
-    const upload = {
-      id: randomUUID(),
-      ...getRequester(context),
-      fileName,
-      contentType,
-      byteCount: content.length,
-      createdAt: tx.now,
-    };
+    const upload = { id: randomUUID(), ...getRequester(context), fileName, contentType, createdAt: tx.now };
     await tx.db.insertInto('uploads').values(upload).execute();
     return upload.id;
   });
