@@ -5,7 +5,12 @@ import manifest from '../package.json' with { type: 'json' };
 
 await build({
   absWorkingDir: fileURLToPath(new URL('..', import.meta.url)),
-  entryPoints: { main: 'src/main.ts', staff: 'src/staff-cli/main.ts', 'create-staff': 'src/staff-cli/create-staff.ts' },
+  entryPoints: {
+    main: 'src/main.ts',
+    'heic-worker': 'src/features/uploads/heic-worker.js',
+    staff: 'src/staff-cli/main.ts',
+    'create-staff': 'src/staff-cli/create-staff.ts',
+  },
   outdir: 'dist',
   bundle: true,
   // The domain workspace is TypeScript source, which Node cannot load, so it is the one dependency that is bundled.

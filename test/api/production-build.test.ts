@@ -1,5 +1,6 @@
 /** Bundles the server, and runs the bundle as `npm start` does, with every outside service on loopback. */
 import { execFile, spawn } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
@@ -10,7 +11,8 @@ import { bookingsApi } from '@dental-shifts/domain/bookings/api';
 import { addDays, getDeviceDate } from '@dental-shifts/domain/local-date';
 import { officesApi } from '@dental-shifts/domain/offices/api';
 import { providersApi } from '@dental-shifts/domain/providers/api';
-import { supportApi } from '@dental-shifts/domain/support/api';
+import { GUEST_TOKEN_PREFIX, supportApi } from '@dental-shifts/domain/support/api';
+import { uploadsApi } from '@dental-shifts/domain/uploads/api';
 import { createApiClient } from '@dental-shifts/server/api-client';
 import { aroundAll, expect, test, vi } from 'vitest';
 import { AUSTIN_ADDRESS, SAMPLE_PASSWORD, submitLicense } from '../../dev/fixtures/accounts';
@@ -19,6 +21,7 @@ import { startStandIns, type StandIns } from '../../dev/stand-ins/start-stand-in
 import { withTemporaryDatabase } from '../support/temporary-database';
 
 const WAIT_OPTIONS = { timeout: 60_000 };
+const HEIC = await readFile(new URL('fixtures/red-blue.heic', import.meta.url));
 
 let standIns: StandIns;
 let env: NodeJS.ProcessEnv;
@@ -42,6 +45,15 @@ async function signUp(kind: 'provider' | 'officeOwner', email: string) {
     code: /\d{6}/.exec(mail.subject)![0],
   });
   return { id: user.id, email, token, ...createApiClient(serverUrl, token) };
+}
+
+function waitForLogLine({ headers }: Response) {
+  return vi.waitFor(() => expect(serverLog).toContain(`"${headers.get('x-request-id')}","res":`), WAIT_OPTIONS);
+}
+
+function uploadAsGuest(content: Buffer) {
+  const guest = createApiClient(serverUrl, GUEST_TOKEN_PREFIX + randomUUID());
+  return guest.send(uploadsApi.uploadFile, { fileName: 'photo.heic' }, { content });
 }
 
 async function withServerProcess(runTests: () => Promise<void>) {
@@ -108,10 +120,24 @@ test("the log has each request's id, and none of its private values", async () =
   const user = await signUp('provider', 'logged@example.com');
   const text = 'A private text';
 
-  const { headers } = await user.send(supportApi.createTicket, { subject: text, body: text });
+  const response = await user.send(supportApi.createTicket, { subject: text, body: text });
 
-  await vi.waitFor(() => expect(serverLog).toContain(`"${headers.get('x-request-id')}","res":`), WAIT_OPTIONS);
+  await waitForLogLine(response);
   expect([user.email, user.token, SAMPLE_PASSWORD, text].filter((value) => serverLog.includes(value))).toEqual([]);
+});
+
+test('the bundled worker decodes a HEIC upload', async () => {
+  const response = await uploadAsGuest(HEIC);
+
+  expect(await response.json()).toMatchObject({ fileName: 'photo.jpg' });
+});
+
+test('a damaged HEIC upload adds only JSON lines to the log', async () => {
+  const response = await uploadAsGuest(HEIC.subarray(0, 440));
+
+  await waitForLogLine(response);
+  expect(response.status).toBe(400);
+  expect(serverLog).not.toMatch(/^[^{]/m);
 });
 
 test('bad settings end the start with their names and no stack trace', async () => {

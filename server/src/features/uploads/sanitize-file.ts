@@ -1,8 +1,11 @@
 import { ApiError } from '@dental-shifts/domain/errors';
 import { fileTypeFromBuffer } from 'file-type';
 import sharp, { type Sharp } from 'sharp';
+import { enqueueConversion } from './conversion-queue';
+import { decodeHeic } from './decode-heic';
 
 const MAX_INPUT_MEGAPIXELS = 50;
+const MAX_INPUT_PIXELS = MAX_INPUT_MEGAPIXELS * 1_000_000;
 const MAX_OUTPUT_EDGE_PIXELS = 3000;
 const IMAGE_TYPES = [
   'image/jpeg',
@@ -21,30 +24,29 @@ export interface SanitizedFile {
   content: Buffer;
 }
 
-/** sharp reads a HEIC file's header but has no decoder for its pixels. */
-async function openImage(content: Buffer, fileName: string): Promise<Sharp> {
+function encodeJpeg(image: Sharp): Promise<Buffer> {
+  return image
+    .resize(MAX_OUTPUT_EDGE_PIXELS, MAX_OUTPUT_EDGE_PIXELS, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .jpeg({ quality: 88 })
+    .toBuffer();
+}
+
+async function convertToJpeg(content: Buffer, fileName: string): Promise<Buffer> {
   const { width, height, compression } = await sharp(content, { limitInputPixels: false }).metadata();
-  if (width * height > MAX_INPUT_MEGAPIXELS * 1_000_000) {
+  if (width * height > MAX_INPUT_PIXELS) {
     throw new ApiError('tooLarge', `“${fileName}” has more than ${MAX_INPUT_MEGAPIXELS} megapixels.`);
   }
+  // sharp reads a HEIC file's header but has no decoder for its pixels.
+  if (compression === 'hevc') return enqueueConversion(() => decodeHeic(content, MAX_INPUT_PIXELS).then(encodeJpeg));
   // By default sharp also fails on warnings, which a JPEG with a nonstandard header but intact pixels raises.
-  if (compression !== 'hevc') return sharp(content, { failOn: 'error' }).autoOrient();
-
-  // Loaded on first use, because the decoder takes about 20 MB and phones convert HEIC before they upload.
-  const { default: decodeHeic } = await import('heic-decode');
-  const image = await decodeHeic({ buffer: content });
-  return sharp(image.data, { raw: { width: image.width, height: image.height, channels: 4 } });
+  return encodeJpeg(sharp(content, { failOn: 'error' }).autoOrient());
 }
 
 /** Re-encoding turns the image upright and drops all of its metadata, location included. */
 async function reencodeImage(content: Buffer, fileName: string): Promise<SanitizedFile> {
   try {
-    const image = await openImage(content, fileName);
-    const jpeg = await image
-      .resize(MAX_OUTPUT_EDGE_PIXELS, MAX_OUTPUT_EDGE_PIXELS, { fit: 'inside', withoutEnlargement: true })
-      .flatten({ background: 'white' })
-      .jpeg({ quality: 88 })
-      .toBuffer();
+    const jpeg = await convertToJpeg(content, fileName);
     return { fileName: `${fileName.replace(/\.\w{1,5}$/, '')}.jpg`, contentType: 'image/jpeg', content: jpeg };
   } catch (error) {
     throw error instanceof ApiError ? error : createDamagedFileError(fileName);
