@@ -54,6 +54,14 @@ test('contact details in the notes are masked', async ({ office }) => {
   expect(posting.notes).toMatch(/^Arrive by 7:45, or call \D+$/);
 });
 
+test('notes that masking lengthens beyond 2,000 characters can be read back', async ({ office }) => {
+  const shiftId = await postShift(office, NEXT_MONDAY, { notes: ' Call 555-0142'.padStart(2000, 'Navy scrubs. ') });
+
+  const expected = { notes: expect.stringMatching(/Call •{10}$/) };
+  expect(await getOfficeShift(office, shiftId)).toMatchObject({ posting: expected });
+  expect(await office.call(shiftsApi.listLastPostings, { branchId: office.branchId })).toMatchObject([expected]);
+});
+
 test("the last postings hold the branch's newest shift of each role", async ({ server, office }) => {
   await postShift(office, NEXT_MONDAY, { rateCents: 50_00 });
   server.clock.advanceBy(MINUTE_MS);

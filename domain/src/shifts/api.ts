@@ -26,9 +26,12 @@ const officeShiftSchema = shiftSummarySchema.extend({
 
 export type OfficeShift = z.infer<typeof officeShiftSchema>;
 
+/** Masking can make stored notes longer than the input's limit. */
+const storedPostingSchema = postingSchema.extend({ notes: z.string() });
+
 const officeShiftDetailSchema = officeShiftSchema.extend({
   /** As posted, whatever was agreed since. */
-  posting: postingSchema,
+  posting: storedPostingSchema,
   booking: z
     .object({
       id: z.string(),
@@ -118,7 +121,7 @@ export const shiftsApi = {
     summary: "Read the branch's last posting for each role, newest first",
     access: 'office',
     input: z.object({ branchId: idSchema }),
-    output: z.array(postingSchema),
+    output: z.array(storedPostingSchema),
   }),
   getRateRange: defineEndpoint({
     method: 'GET',
