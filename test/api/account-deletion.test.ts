@@ -1,12 +1,14 @@
 import { accountsApi } from '@dental-shifts/domain/accounts/api';
 import { authApi } from '@dental-shifts/domain/auth/api';
+import { licensesApi } from '@dental-shifts/domain/licenses/api';
 import { marketplaceApi } from '@dental-shifts/domain/marketplace/api';
 import { shiftsApi } from '@dental-shifts/domain/shifts/api';
 import { expect } from 'vitest';
-import { SAMPLE_PASSWORD } from '../../dev/fixtures/accounts';
+import { SAMPLE_PASSWORD, submitLicense } from '../../dev/fixtures/accounts';
 import { applyToShift, bookShift, postShift } from '../../dev/fixtures/shifts';
 import { sharedServerTest as test } from '../support/api-test';
 import { listBellItems } from '../support/bell-items';
+import { getOfficeShift } from '../support/booking-steps';
 import { signIn } from '../support/credentials';
 import { NEXT_MONDAY, TODAY } from '../support/test-server';
 
@@ -48,6 +50,23 @@ test("a deleted provider's future bookings reopen with notice", async ({ office,
 
   expect(await office.call(shiftsApi.getOfficeShift, { shiftId })).toMatchObject({ status: 'open' });
   expect(await listBellItems(office, 'bookingCancelled')).toMatchObject([{ shiftId }]);
+});
+
+test("a deleted provider's current and former names leave the notes of a reopened shift", async ({
+  server,
+  office,
+  provider,
+}) => {
+  const shiftId = await postShift(office, NEXT_MONDAY, { notes: 'Hana Sample, now Hana Renamed: use the side door' });
+  await bookShift(office, provider, shiftId);
+  const licenseId = await submitLicense(provider, { identity: { role: 'hygienist', fullName: 'Hana Renamed' } });
+  await server.staff.call(licensesApi.verifyLicense, { licenseId });
+
+  await provider.call(accountsApi.deleteAccount, CONFIRMATION);
+
+  expect(await getOfficeShift(office, shiftId)).toMatchObject({
+    posting: { notes: 'Former professional, now Former professional: use the side door' },
+  });
 });
 
 test("a deleted provider's applications are withdrawn", async ({ office, provider }) => {

@@ -26,6 +26,7 @@ import {
 } from '../../dev/fixtures/accounts';
 import { applyToShift, bookShift, postShift } from '../../dev/fixtures/shifts';
 import { test } from '../support/api-test';
+import { cancelAsProvider } from '../support/booking-steps';
 import { openConversation } from '../support/conversations';
 import { addMobileNumber, createGuest } from '../support/credentials';
 import { searchDatabase } from '../support/search-database';
@@ -33,7 +34,7 @@ import { NEXT_MONDAY, TODAY, TOMORROW, type TestServer } from '../support/test-s
 
 const NAME = 'Quillfeather';
 const PHONE = '+15125550142';
-const TEXT = `A note that names ${NAME}`;
+const TEXT = `A note that names Tavi ${NAME}`;
 
 /** Stores the account's email, `NAME`, `PHONE` and files through every feature that all kinds of user share. */
 async function addCommonPersonalData(server: TestServer, account: Account) {
@@ -72,7 +73,9 @@ async function completeShift(server: TestServer, office: OfficeAccount, provider
 
 /** Stores `NAME` in rows that belong to the office. */
 async function addOfficeRowsNamingProvider(server: TestServer, office: OfficeAccount, provider: Account) {
-  const bookingId = await bookShift(office, provider, await postShift(office, TOMORROW));
+  const reopenedShiftId = await postShift(office, NEXT_MONDAY, { notes: TEXT });
+  await cancelAsProvider(provider, await bookShift(office, provider, reopenedShiftId));
+  const bookingId = await bookShift(office, provider, await postShift(office, TOMORROW, { notes: TEXT }));
   server.clock.setTime(`${TOMORROW}T09:00:00-06:00`);
   await office.call(bookingsApi.reportProblem, { bookingId, body: TEXT });
   await office.call(moderationApi.reportCounterpart, { counterpartId: provider.id, body: TEXT });

@@ -15,6 +15,7 @@ import { eraseCredentials } from '../licenses/documents';
 import { eraseConversations, eraseSentMessages } from '../messaging/erase-messages';
 import { closeOffice } from '../offices/close-office';
 import { anonymizeProvider } from '../providers/provider-record';
+import { anonymizeShiftNotes } from './anonymize-shift-notes';
 import { eraseUser } from './erase-user';
 import { lockAccountChanges } from './lock-account-changes';
 import { withdrawProvider } from './withdraw-provider';
@@ -22,6 +23,8 @@ import { withdrawProvider } from './withdraw-provider';
 async function deleteProvider(tx: Transaction, actor: Actor): Promise<void> {
   const providerId = actor.userId;
   await lockProviders(tx, [providerId]);
+  // First, because its shifts include those of `lockFutureBookings`, and shifts must be locked in one statement.
+  await anonymizeShiftNotes(tx, providerId);
   // Before the erasure, because a command that holds one of these rows can be waiting for an erased bell item.
   await lockFutureBookings(tx, providerId);
   await anonymizeProvider(tx, providerId);

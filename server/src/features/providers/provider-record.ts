@@ -2,6 +2,8 @@
 import type { Transaction } from '../../core/context';
 import type { Row } from '../../core/database';
 
+export const DELETED_PROVIDER_NAME = 'Former professional';
+
 export async function updateProvider(
   tx: Transaction,
   providerId: string,
@@ -12,6 +14,6 @@ export async function updateProvider(
 
 /** Past shifts keep pointing at the row, which no longer says who it was. */
 export async function anonymizeProvider(tx: Transaction, providerId: string): Promise<void> {
-  await updateProvider(tx, providerId, { fullName: 'Former professional' });
+  await updateProvider(tx, providerId, { fullName: DELETED_PROVIDER_NAME });
   await tx.db.deleteFrom('providerProfiles').where('providerId', '=', providerId).execute();
 }
