@@ -42,6 +42,8 @@ const documentSchema = z.object({
 
 export type ProviderDocument = z.infer<typeof documentSchema>;
 
+const credentialsSchema = z.object({ licenses: z.array(licenseSchema), documents: z.array(documentSchema) });
+
 export const licensesApi = {
   submitLicense: defineEndpoint({
     method: 'POST',
@@ -65,7 +67,7 @@ export const licensesApi = {
     summary: "List the provider's current licenses and other documents",
     access: 'provider',
     input: noInput,
-    output: z.object({ licenses: z.array(licenseSchema), documents: z.array(documentSchema) }),
+    output: credentialsSchema,
   }),
   addDocuments: defineEndpoint({
     method: 'POST',
@@ -101,7 +103,7 @@ export const licensesApi = {
     summary: "List a provider's current licenses and other documents",
     access: 'staff',
     input: z.object({ providerId: idSchema }),
-    output: z.object({ licenses: z.array(licenseSchema), documents: z.array(documentSchema) }),
+    output: credentialsSchema,
   }),
   verifyLicense: defineEndpoint({
     method: 'POST',

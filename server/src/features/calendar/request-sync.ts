@@ -1,6 +1,6 @@
 import type { Transaction } from '../../core/context';
 import type { Row } from '../../core/database';
-import { findConnection } from './connections';
+import { findActiveConnection } from './connections';
 import { scheduleSyncAttempt } from './sync-event';
 
 /**
@@ -16,8 +16,7 @@ export async function requestCalendarSync(
     .set((eb) => ({ status: 'pending', revision: eb('revision', '+', 1) }))
     .where('bookingId', '=', bookingId)
     .execute();
-  const connection = await findConnection(tx.db, providerId);
-  if (!connection || connection.isDisconnecting) return;
+  if (!(await findActiveConnection(tx.db, providerId))) return;
 
   await tx.db
     .insertInto('calendarEvents')

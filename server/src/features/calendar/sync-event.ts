@@ -3,14 +3,14 @@ import { MINUTE_MS, SECOND_MS } from '@dental-shifts/domain/duration';
 import { loadBooking } from '../../access/bookings';
 import { lockProvider } from '../../access/providers';
 import type { Transaction } from '../../core/context';
-import type { Row } from '../../core/database';
+import type { Database, Row } from '../../core/database';
 import { publishEvent } from '../../core/events';
 import { defineJob, enqueueJob, type Job, type JobContext } from '../../core/jobs';
 import { decryptText } from '../../core/secrets';
 import type { Calendar, CalendarOutcome } from '../../services/calendar';
 import { notifyUser } from '../notifications/notify';
 import { buildBookingEvent } from './booking-event';
-import { findConnection } from './connections';
+import { findActiveConnection, findConnection } from './connections';
 
 const MAX_RETRY_COUNT = 3;
 const MAX_BACKOFF_MS = 10 * MINUTE_MS;
@@ -21,6 +21,10 @@ interface SyncAttempt {
   retryCount: number;
   /** Throttling backs off without using up the retries. */
   throttleCount: number;
+}
+
+function loadEvent(db: Database, bookingId: string): Promise<Row<'calendarEvents'>> {
+  return db.selectFrom('calendarEvents').selectAll().where('bookingId', '=', bookingId).executeTakeFirstOrThrow();
 }
 
 /** Always reads the booking as it is now, because retried jobs overtake each other. */
@@ -99,24 +103,16 @@ async function recordOutcome(
 export const syncCalendarEvent: Job<SyncAttempt> = defineJob('sync-calendar-event', async (context, attempt) => {
   const { db, services, log } = context;
   const { bookingId, providerId } = attempt;
-  const event = await db
-    .selectFrom('calendarEvents')
-    .selectAll()
-    .where('bookingId', '=', bookingId)
-    .executeTakeFirstOrThrow();
-  const connection = await findConnection(db, providerId);
-  if (!services.calendar || !connection || connection.isDisconnecting) return;
+  const event = await loadEvent(db, bookingId);
+  const connection = await findActiveConnection(db, providerId);
+  if (!services.calendar || !connection) return;
 
   const outcome = await matchEventToBooking(context, services.calendar, connection, event);
   if (outcome.kind !== 'done') log.warn({ bookingId, outcome }, 'calendar sync did not succeed');
 
   await context.transact(async (tx) => {
     await lockProvider(tx, providerId);
-    const { revision } = await tx.db
-      .selectFrom('calendarEvents')
-      .select('revision')
-      .where('bookingId', '=', bookingId)
-      .executeTakeFirstOrThrow();
+    const { revision } = await loadEvent(tx.db, bookingId);
     const currentConnection = await findConnection(tx.db, providerId);
     // If the booking or the grant changed during the call, `outcome` no longer describes the event's state.
     const isOutdated =

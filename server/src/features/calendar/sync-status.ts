@@ -2,7 +2,7 @@ import { calendarApi } from '@dental-shifts/domain/calendar/api';
 import { lockProvider } from '../../access/providers';
 import type { Database } from '../../core/database';
 import { defineRoute } from '../../core/route';
-import { findConnection } from './connections';
+import { findActiveConnection } from './connections';
 import { requestCalendarSync } from './request-sync';
 
 async function listFailedBookingIds(db: Database, providerId: string): Promise<string[]> {
@@ -17,8 +17,8 @@ async function listFailedBookingIds(db: Database, providerId: string): Promise<s
 
 export const getCalendarStatus = defineRoute(calendarApi.getCalendarStatus, async ({ db, actor, services }) => {
   if (!services.calendar) return { connection: 'unavailable' as const, failedBookingIds: [] };
-  const connection = await findConnection(db, actor.userId);
-  if (!connection || connection.isDisconnecting) return { connection: 'disconnected' as const, failedBookingIds: [] };
+  const connection = await findActiveConnection(db, actor.userId);
+  if (!connection) return { connection: 'disconnected' as const, failedBookingIds: [] };
   return { connection: 'connected' as const, failedBookingIds: await listFailedBookingIds(db, actor.userId) };
 });
 

@@ -2,6 +2,7 @@ import { ApiError } from '@dental-shifts/domain/errors';
 import { maskContacts } from '@dental-shifts/domain/messaging/mask-contacts';
 import { shiftsApi } from '@dental-shifts/domain/shifts/api';
 import { isMaterialChange } from '@dental-shifts/domain/shifts/posting';
+import { findLiveBooking } from '../../access/bookings';
 import { loadOwnBranch } from '../../access/branches';
 import { lockOpenOffice } from '../../access/offices';
 import { lockOwnShift } from '../../access/shifts';
@@ -45,12 +46,7 @@ export const editShiftNotes = defineRoute(shiftsApi.editShiftNotes, ({ actor, tr
     if (shift.status !== 'filled') assertShiftOpen(shift, tx.now);
     const edited = await updateShift(tx, shift, { notes: maskContacts(notes) });
 
-    const booking = await tx.db
-      .selectFrom('bookings')
-      .selectAll()
-      .where('shiftId', '=', shiftId)
-      .where('status', '<>', 'cancelled')
-      .executeTakeFirst();
+    const booking = await findLiveBooking(tx.db, shiftId);
     if (!booking || edited.notes === shift.notes) return;
     await notifyUser(tx, booking.providerId, {
       type: 'shiftChanged',
