@@ -130,7 +130,15 @@ test("staff hear of a report about an office, which points at the office's owner
 
   const { items } = await server.staff.call(moderationApi.listOpenReports, {});
 
-  expect(items).toContainEqual(expect.objectContaining({ id: reportId, reportedUserId: office.id, body: 'Unpaid' }));
+  expect(items).toContainEqual(
+    expect.objectContaining({
+      id: reportId,
+      reporterEmail: provider.email,
+      reportedUserId: office.id,
+      reportedEmail: office.email,
+      body: 'Unpaid',
+    }),
+  );
   expect((await server.readMails(SUPPORT_EMAIL)).filter(({ text }) => text.includes(reportId))).toHaveLength(1);
 });
 

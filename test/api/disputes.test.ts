@@ -1,6 +1,7 @@
 import { bookingsApi } from '@dental-shifts/domain/bookings/api';
 import { expect } from 'vitest';
 import { type Account } from '../../dev/fixtures/accounts';
+import { SUPPORT_EMAIL } from '../../dev/stand-ins/start-stand-ins';
 import { test } from '../support/api-test';
 import { listNotifiedNames } from '../support/bell-items';
 import { cancelAsProvider, getOfficeShift, getProfile, runSweepsAt, setAustinTime } from '../support/booking-steps';
@@ -26,7 +27,7 @@ test('a problem cannot be reported after completion', async ({ server, office, b
   await expect(reportProblem(office, bookingId)).rejects.toThrow('until the shift completes');
 });
 
-test('a report holds completion and reaches staff with a ticket', async ({ server, office, bookingId }) => {
+test('a report holds completion and reaches staff with a ticket', async ({ server, office, provider, bookingId }) => {
   setAustinTime(server, NEXT_MONDAY, '18:59');
   const { ticketId } = await office.call(bookingsApi.reportProblem, {
     bookingId,
@@ -41,7 +42,27 @@ test('a report holds completion and reaches staff with a ticket', async ({ serve
     isNoShowReported: true,
   });
   const { items } = await server.staff.call(bookingsApi.listOpenDisputes, {});
-  expect(items).toMatchObject([{ bookingId, ticketId, reportedBy: 'office', isNoShow: true }]);
+  expect(items).toMatchObject([
+    {
+      bookingId,
+      ticketId,
+      reportedBy: 'office',
+      isNoShow: true,
+      ownerEmail: office.email,
+      providerEmail: provider.email,
+    },
+  ]);
+});
+
+test('staff are emailed that a dispute needs a ruling', async ({ server, provider, bookingId }) => {
+  setAustinTime(server, NEXT_MONDAY, '08:00');
+
+  await reportProblem(provider, bookingId);
+
+  const mails = await server.readMails(SUPPORT_EMAIL);
+  expect(mails.filter(({ text }) => text.includes(bookingId))).toMatchObject([
+    { subject: 'A dispute awaits a ruling' },
+  ]);
 });
 
 test('a disputed booking takes no second report and no cancellation', async ({

@@ -137,6 +137,14 @@ test.for([
   await expect(submitLicense(provider, fields)).rejects.toHaveProperty(['fieldErrors', path]);
 });
 
+test('staff see that a submission would change the name', async ({ server, provider }) => {
+  const id = await submitLicense(provider, { identity: NEW_NAME });
+
+  const { items } = await server.staff.call(licensesApi.listPendingLicenses, {});
+
+  expect(items).toContainEqual(expect.objectContaining({ id, email: provider.email, changesIdentity: true }));
+});
+
 test('a new name takes effect only when staff verify it', async ({ server, provider }) => {
   const licenseId = await submitLicense(provider, { identity: NEW_NAME });
   expect(await provider.call(providersApi.getProfile, {})).toMatchObject({ fullName: 'Hana Sample' });

@@ -1,5 +1,6 @@
 import { callsApi } from '@dental-shifts/domain/calls/api';
 import { expect } from 'vitest';
+import { SUPPORT_EMAIL } from '../../dev/stand-ins/start-stand-ins';
 import { sharedServerTest as test } from '../support/api-test';
 
 const phone = '512-555-0142';
@@ -35,7 +36,16 @@ test('staff see a booked call with its callback number', async ({ server, office
     phone: '+15125550142',
     email: office.email,
     kind: 'officeOwner',
+    name: 'Lakeview Dental',
   });
+});
+
+test("staff are emailed a call's time in the support time zone", async ({ server, office }) => {
+  await office.call(callsApi.bookCall, { startsAt: '2027-03-02T20:30:00.000Z', phone });
+
+  expect(await server.readMails(SUPPORT_EMAIL)).toContainEqual(
+    expect.objectContaining({ text: 'Tuesday, March 2 at 2:30 PM CT\n\nnpm run staff -- calls\n' }),
+  );
 });
 
 test('one of two simultaneous bookings of a slot succeeds', async ({ office, provider }) => {

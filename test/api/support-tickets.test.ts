@@ -22,6 +22,11 @@ async function createGuestTicket(server: TestServer) {
   return { guest, email, ticketId, uploadId };
 }
 
+async function findOpenTicket(server: TestServer, ticketId: string) {
+  const { items } = await server.staff.call(supportApi.listAllTickets, {});
+  return items.find(({ id }) => id === ticketId);
+}
+
 test('a user who is still signing up can open a ticket with five screenshots', async ({ server }) => {
   const account = await server.createAccount('officeOwner');
   const uploadIds = await Promise.all(Array.from({ length: 5 }, () => uploadSampleImage(account)));
@@ -55,10 +60,17 @@ test('a PDF is refused as a screenshot', async ({ office }) => {
 test('staff are emailed about a new ticket and see its reply address', async ({ server }) => {
   const { ticketId, email } = await createGuestTicket(server);
 
-  const { items } = await server.staff.call(supportApi.listAllTickets, {});
-
-  expect(items).toContainEqual(expect.objectContaining({ id: ticketId, email }));
+  expect(await findOpenTicket(server, ticketId)).toMatchObject({ email });
   expect((await server.readMails(SUPPORT_EMAIL)).filter(({ text }) => text.includes(ticketId))).toHaveLength(1);
+});
+
+test('a ticket needs a reply until staff have written the last message', async ({ server, office }) => {
+  const { ticketId } = await office.call(supportApi.createTicket, TICKET);
+  expect(await findOpenTicket(server, ticketId)).toMatchObject({ needsReply: true });
+
+  await server.staff.call(supportApi.replyToTicket, { ticketId, body: 'Try again now.' });
+
+  expect(await findOpenTicket(server, ticketId)).toMatchObject({ needsReply: false });
 });
 
 test('a staff reply and its image can be read in the app', async ({ server, office }) => {

@@ -54,7 +54,7 @@ export const accountsApi = {
     summary: 'Find a user by email address',
     access: 'staff',
     input: z.object({ email: emailSchema }),
-    output: z.object({ id: z.string(), kind: z.string(), isSuspended: z.boolean() }),
+    output: z.object({ id: z.string(), kind: z.string(), name: z.string().nullable(), isSuspended: z.boolean() }),
   }),
   suspendUser: defineEndpoint({
     method: 'POST',

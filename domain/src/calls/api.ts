@@ -36,7 +36,13 @@ export const callsApi = {
     access: 'staff',
     input: noInput,
     output: z.array(
-      z.object({ startsAt: instantSchema, phone: z.string(), email: z.string().nullable(), kind: z.string() }),
+      z.object({
+        startsAt: instantSchema,
+        phone: z.string(),
+        email: z.string().nullable(),
+        kind: z.string(),
+        name: z.string().nullable(),
+      }),
     ),
   }),
 };

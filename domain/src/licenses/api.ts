@@ -95,7 +95,13 @@ export const licensesApi = {
     summary: 'List the licenses that await review, oldest first',
     access: 'staff',
     input: pageInput,
-    output: createPageSchema(licenseSchema),
+    output: createPageSchema(
+      licenseSchema.extend({
+        email: z.string(),
+        /** Verifying the license also gives the provider its name and role. */
+        changesIdentity: z.boolean(),
+      }),
+    ),
   }),
   listProviderCredentials: defineEndpoint({
     method: 'GET',

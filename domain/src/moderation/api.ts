@@ -49,10 +49,12 @@ export const moderationApi = {
       z.object({
         id: z.string(),
         reportedBy: z.enum(['office', 'provider']),
+        reporterEmail: z.string().nullable(),
         officeName: z.string(),
         providerName: z.string(),
         /** The provider, or the office's owner. */
         reportedUserId: z.string(),
+        reportedEmail: z.string().nullable(),
         body: z.string(),
         createdAt: instantSchema,
       }),

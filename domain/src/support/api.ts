@@ -90,7 +90,12 @@ export const supportApi = {
     access: 'staff',
     input: pageInput.extend({ status: ticketStatusSchema.default('open') }),
     output: createPageSchema(
-      ticketSummarySchema.extend({ ownerUserId: z.string().nullable(), email: z.string().nullable() }),
+      ticketSummarySchema.extend({
+        ownerUserId: z.string().nullable(),
+        email: z.string().nullable(),
+        /** The ticket is open, and its owner wrote the last message. */
+        needsReply: z.boolean(),
+      }),
     ),
   }),
   resolveTicket: defineEndpoint({

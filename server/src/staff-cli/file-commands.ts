@@ -1,4 +1,4 @@
-import { readFile, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { basename, resolve } from 'node:path';
 import { assertSuccess } from '@dental-shifts/domain/http';
 import { supportApi } from '@dental-shifts/domain/support/api';
@@ -37,6 +37,7 @@ export function addDownloadCommand(program: Command): void {
       // The uploader's file name is untrusted, so it never becomes part of a path. Every stored image is a JPEG.
       const extension = response.headers.get('content-type') === 'application/pdf' ? 'pdf' : 'jpg';
       const path = resolve(directory, `${uploadId}.${extension}`);
+      await mkdir(directory, { recursive: true, mode: 0o700 });
       await writeFile(path, Buffer.from(await response.arrayBuffer()), { mode: 0o600 });
       console.log(path);
     });

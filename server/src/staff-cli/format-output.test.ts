@@ -13,6 +13,10 @@ test('nested values are indented', () => {
   ]);
 });
 
+test('a list of one item starts on its own line', () => {
+  expect(formatOutput({ uploadIds: ['a'] })).toBe('uploadIds:\n  - a');
+});
+
 test.for([
   ['an escape sequence', '\u001b[2J', '\\u001b[2J'],
   ['a C1 control sequence', '\u009b2J', '\\u009b2J'],

@@ -6,7 +6,10 @@ function formatListItem(item: unknown): string[] {
 
 function formatField([name, value]: [string, unknown]): string[] {
   const lines = formatLines(value);
-  return lines.length === 1 ? [`${name}: ${lines.join('')}`] : [`${name}:`, ...lines.map((line) => `  ${line}`)];
+  const isList = Array.isArray(value) && value.length > 0;
+  return lines.length === 1 && !isList
+    ? [`${name}: ${lines.join('')}`]
+    : [`${name}:`, ...lines.map((line) => `  ${line}`)];
 }
 
 /** Each line of a multi-line text gets a bar, so that a user's text cannot imitate a field or another item. */

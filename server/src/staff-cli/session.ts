@@ -3,6 +3,7 @@ import { readFile, rm, writeFile } from 'node:fs/promises';
 import { homedir } from 'node:os';
 import { join } from 'node:path';
 import { authApi } from '@dental-shifts/domain/auth/api';
+import { assertSuccess } from '@dental-shifts/domain/http';
 import { Option, type Command } from 'commander';
 import { z } from 'zod';
 import { createApiClient, type ApiClient } from '../api-client';
@@ -34,7 +35,9 @@ async function signIn(sessionPath: string, serverUrl: string, email: string, pas
 async function signOut(program: Command): Promise<void> {
   const client = await loadClient(program);
   await rm(getSessionPath(program));
-  await client.call(authApi.signOut, {});
+  const response = await client.send(authApi.signOut, {});
+  // 401 means that the session had already ended.
+  if (response.status !== 401) await assertSuccess(response);
   console.log('Signed out.');
 }
 

@@ -80,12 +80,13 @@ test("a user's escape sequence is printed as text", async ({ server, scenario })
   expect(await runCommand('tickets', 'show', ticketId)).toContain('body: \\u001b[2J');
 });
 
-test('a download is saved under its upload id', async ({ server, scenario }) => {
+test('a download is saved under its upload id, also in a new directory', async ({ server, scenario }) => {
   const storedPath = join(server.uploadDirectory, scenario.files.license);
+  const outputDirectory = join(server.uploadDirectory, 'downloads');
 
-  const savedPath = await runCommand('download', scenario.files.license, server.uploadDirectory);
+  const savedPath = await runCommand('download', scenario.files.license, outputDirectory);
 
-  expect(savedPath).toBe(`${storedPath}.jpg`);
+  expect(savedPath).toBe(join(outputDirectory, `${scenario.files.license}.jpg`));
   expect(await readFile(savedPath)).toEqual(await readFile(storedPath));
 });
 
@@ -114,4 +115,10 @@ test('a command after sign-out asks for a sign-in', async () => {
   await runCommand('sign-out');
 
   await expect(runCommand('calls')).rejects.toThrow('Sign in first');
+});
+
+test('sign-out succeeds after the session has ended', async ({ server }) => {
+  await server.db.deleteFrom('sessions').where('userId', '=', server.staff.id).execute();
+
+  expect(await runCommand('sign-out')).toBe('Signed out.');
 });

@@ -1,5 +1,6 @@
 import { accountsApi } from '@dental-shifts/domain/accounts/api';
 import { ApiError } from '@dental-shifts/domain/errors';
+import { getAppUrl } from '../../config';
 import { defineRoute } from '../../core/route';
 import { setUserSuspended } from '../auth/users';
 import { queueMail } from '../notifications/queue-mail';
@@ -17,7 +18,7 @@ export const suspendUser = defineRoute(accountsApi.suspendUser, ({ actor, transa
     await queueMail(tx, {
       to: email,
       subject: 'Your Dental Shifts account is suspended',
-      text: 'You can still sign in to contact Support or to delete your account.\n',
+      text: `You can still sign in to contact Support or to delete your account:\n\n${getAppUrl(tx.config)}\n`,
     });
   }),
 );

@@ -1,6 +1,6 @@
 import type { UserKind } from '@dental-shifts/domain/auth/api';
 import { ApiError, createNotFoundError } from '@dental-shifts/domain/errors';
-import type { NotNull } from 'kysely';
+import { sql, type NotNull } from 'kysely';
 import type { Transaction } from '../../core/context';
 import type { Database, Row } from '../../core/database';
 import { publishEvent } from '../../core/events';
@@ -13,6 +13,12 @@ interface NewUser {
   passwordHash: string;
   officeId?: string;
 }
+
+/** SQL on `users`: a provider's name, or the practice of an office's member. Null before sign-up reaches that step. */
+export const DISPLAY_NAME = sql<string | null>`coalesce(
+  (SELECT full_name FROM providers WHERE providers.id = users.id),
+  (SELECT name FROM offices WHERE offices.id = users.office_id)
+)`;
 
 export function findUserByEmail(db: Database, email: string): Promise<Row<'users'> | undefined> {
   return db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();

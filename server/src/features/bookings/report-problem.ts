@@ -7,6 +7,7 @@ import { getParty } from '../../access/party';
 import { defineRoute } from '../../core/route';
 import { describeShift } from '../../views/describe-shift';
 import { notifyOffice, notifyUser } from '../notifications/notify';
+import { queueStaffMail } from '../notifications/queue-mail';
 import { openTicket } from '../support/open-ticket';
 
 export const reportProblem = defineRoute(
@@ -28,6 +29,11 @@ export const reportProblem = defineRoute(
         .insertInto('disputes')
         .values({ bookingId, ticketId, reportedBy, isNoShow, reportedAt: tx.now })
         .execute();
+      await queueStaffMail(tx, {
+        subject: 'A dispute awaits a ruling',
+        details: `Booking id: ${bookingId}\nTicket id: ${ticketId}`,
+        command: 'disputes list',
+      });
 
       const notice = {
         type: 'problemReported',

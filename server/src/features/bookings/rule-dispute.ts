@@ -25,8 +25,12 @@ export const listOpenDisputes = defineRoute(bookingsApi.listOpenDisputes, ({ db 
     .innerJoin('shifts', 'shifts.id', 'bookings.shiftId')
     .innerJoin('offices', 'offices.id', 'bookings.officeId')
     .innerJoin('providers', 'providers.id', 'bookings.providerId')
+    .innerJoin('users as owner', 'owner.id', 'offices.ownerUserId')
+    .innerJoin('users as providerUser', 'providerUser.id', 'providers.id')
     .selectAll('disputes')
     .select(['localDate', 'offices.name as officeName', 'ownerUserId', 'fullName as providerName', 'providerId'])
+    .select(['bookings.arrivalTime', 'bookings.startTime', 'bookings.endTime'])
+    .select(['owner.email as ownerEmail', 'providerUser.email as providerEmail'])
     .where('ruling', 'is', null);
   return loadPage(query, { columns: ['reportedAt', 'bookingId'], direction: 'asc', cursor }, (row) => row);
 });

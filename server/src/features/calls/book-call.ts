@@ -5,7 +5,7 @@ import type { Transaction } from '../../core/context';
 import { enforceRateLimit, type RateLimit } from '../../core/rate-limit';
 import { defineRoute } from '../../core/route';
 import { queueStaffMail } from '../notifications/queue-mail';
-import { listCallSlots } from './call-slots';
+import { formatCallSlot, listCallSlots } from './call-slots';
 
 const CALL_BOOKINGS_PER_USER: RateLimit = { name: 'call-bookings-per-user', maxCount: 20, windowMs: DAY_MS };
 
@@ -33,7 +33,8 @@ export const bookCall = defineRoute(callsApi.bookCall, async (context, input) =>
       .executeTakeFirstOrThrow(createSlotTakenError);
     await queueStaffMail(tx, {
       subject: 'An onboarding call was booked',
-      text: `Starts at ${startsAt.toISOString()}\n`,
+      details: formatCallSlot(tx.config, startsAt),
+      command: 'calls',
     });
   });
 });

@@ -1,9 +1,9 @@
 import { CALL_MINUTES } from '@dental-shifts/domain/calls/api';
-import { toClockTime, toMinutes } from '@dental-shifts/domain/clock-time';
+import { formatTime, toClockTime, toMinutes } from '@dental-shifts/domain/clock-time';
 import { HOUR_MS, addMilliseconds } from '@dental-shifts/domain/duration';
-import { addDays, getWeekday, listDates } from '@dental-shifts/domain/local-date';
+import { addDays, formatDate, getWeekday, listDates } from '@dental-shifts/domain/local-date';
 import type { Config } from '../../config';
-import { getDateInZone, toInstant } from '../../geo/time-zones';
+import { getClockTimeInZone, getDateInZone, getTimeZoneLabel, toInstant } from '../../geo/time-zones';
 
 const DAYS_AHEAD = 14;
 const MIN_NOTICE_MS = 2 * HOUR_MS;
@@ -24,4 +24,10 @@ export function listCallSlots(config: Config, now: Date): Date[] {
     .filter((date) => config.SUPPORT_WEEKDAYS.includes(getWeekday(date)))
     .flatMap((date) => clockTimes.map((clockTime) => toInstant(date, clockTime, config.SUPPORT_TIME_ZONE)))
     .filter((slot) => slot >= addMilliseconds(now, MIN_NOTICE_MS));
+}
+
+/** "Tuesday, March 2 at 9:00 AM CT", in the support team's time zone. */
+export function formatCallSlot({ SUPPORT_TIME_ZONE: timeZone }: Config, slot: Date): string {
+  const date = formatDate(getDateInZone(slot, timeZone), 'long');
+  return `${date} at ${formatTime(getClockTimeInZone(slot, timeZone))} ${getTimeZoneLabel(timeZone)}`;
 }

@@ -4,6 +4,7 @@ import type { SelectQueryBuilder } from 'kysely';
 import type { Reader } from '../../core/context';
 import type { DB } from '../../core/database-types';
 import { defineRoute } from '../../core/route';
+import { DISPLAY_NAME } from '../auth/users';
 import { listCallSlots } from './call-slots';
 
 function selectUpcomingCalls({ db, now }: Reader): SelectQueryBuilder<DB, 'onboardingCalls', { startsAt: Date }> {
@@ -28,7 +29,7 @@ export const getCallSchedule = defineRoute(callsApi.getCallSchedule, async (cont
 export const listUpcomingCalls = defineRoute(callsApi.listUpcomingCalls, async (context) => {
   const calls = await selectUpcomingCalls(context)
     .innerJoin('users', 'users.id', 'userId')
-    .select(['onboardingCalls.phone', 'email', 'kind'])
+    .select(['onboardingCalls.phone', 'email', 'kind', DISPLAY_NAME.as('name')])
     .execute();
   return calls.map((call) => ({ ...call, startsAt: call.startsAt.toISOString() }));
 });

@@ -55,6 +55,8 @@ export const listProviderCredentials = defineRoute(licensesApi.listProviderCrede
 );
 
 export const listPendingLicenses = defineRoute(licensesApi.listPendingLicenses, ({ db }, { cursor }) => {
-  const query = selectLicenses(db).where('status', '=', 'pending');
+  const query = selectLicenses(db)
+    .select(sql<string>`(SELECT email FROM users WHERE id = licenses.provider_id)`.as('email'))
+    .where('status', '=', 'pending');
   return loadPage(query, { columns: ['submittedAt', 'id'], direction: 'asc', cursor }, (row) => row);
 });

@@ -68,7 +68,11 @@ export const submitLicense = defineRoute(
         .returning('id')
         .executeTakeFirstOrThrow();
       await insertDocuments(tx, { providerId, licenseId, kind: 'license', expiresOn: submission.expiresOn }, uploadIds);
-      await queueStaffMail(tx, { subject: 'A license awaits review', text: `License id: ${licenseId}\n` });
+      await queueStaffMail(tx, {
+        subject: 'A license awaits review',
+        details: `License id: ${licenseId}`,
+        command: 'licenses list',
+      });
       return { licenseId };
     });
   },

@@ -1,6 +1,7 @@
 import { DAY_MS } from '@dental-shifts/domain/duration';
 import { createNotFoundError } from '@dental-shifts/domain/errors';
 import { moderationApi } from '@dental-shifts/domain/moderation/api';
+import { sql } from 'kysely';
 import { getParty, pairWithCounterpart } from '../../access/party';
 import type { Transaction } from '../../core/context';
 import { loadPage } from '../../core/paging';
@@ -24,23 +25,30 @@ export const reportCounterpart = defineRoute(
         .values({ ...pair, reporterId: actor.userId, reportedBy: getParty(actor).side, body, createdAt: tx.now })
         .returning('id')
         .executeTakeFirstOrThrow();
-      await queueStaffMail(tx, { subject: 'A user was reported', text: `Report id: ${reportId}\n` });
+      await queueStaffMail(tx, {
+        subject: 'A user was reported',
+        details: `Report id: ${reportId}`,
+        command: 'reports list',
+      });
       return { reportId };
     });
   },
 );
 
 export const listOpenReports = defineRoute(moderationApi.listOpenReports, ({ db }, { cursor }) => {
+  const reportedUserId = sql<string>`CASE reported_by WHEN 'office' THEN provider_id ELSE owner_user_id END`;
   const query = db
     .selectFrom('reports')
     .innerJoin('offices', 'offices.id', 'reports.officeId')
     .innerJoin('providers', 'providers.id', 'reports.providerId')
+    .innerJoin('users as reporter', 'reporter.id', 'reports.reporterId')
+    .innerJoin('users as reported', (join) => join.on('reported.id', '=', reportedUserId))
     .selectAll('reports')
-    .select(['offices.name as officeName', 'ownerUserId', 'fullName as providerName'])
+    .select(['offices.name as officeName', 'fullName as providerName', 'reporter.email as reporterEmail'])
+    .select(['reported.id as reportedUserId', 'reported.email as reportedEmail'])
     .where('reports.closedAt', 'is', null);
   return loadPage(query, { columns: ['reports.createdAt', 'reports.id'], direction: 'asc', cursor }, (row) => ({
     ...row,
-    reportedUserId: row.reportedBy === 'office' ? row.providerId : row.ownerUserId,
     createdAt: row.createdAt.toISOString(),
   }));
 });

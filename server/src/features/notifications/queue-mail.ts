@@ -3,6 +3,13 @@ import { defineJob, enqueueJob } from '../../core/jobs';
 import { decryptText, encryptText } from '../../core/secrets';
 import type { Mail } from '../../services/mailer';
 
+interface StaffMail {
+  subject: string;
+  details: string;
+  /** The staff command that shows the work. Staff paste it into a shell, so it must hold no text from a user. */
+  command?: string;
+}
+
 export const sendMail = defineJob<{ encryptedMail: string }>(
   'send-mail',
   async ({ config, services, log }, { encryptedMail }) => {
@@ -17,6 +24,7 @@ export async function queueMail(tx: Transaction, mail: Mail): Promise<void> {
 }
 
 /** Tells staff of new work. */
-export async function queueStaffMail(tx: Transaction, mail: Omit<Mail, 'to'>): Promise<void> {
-  await queueMail(tx, { ...mail, to: tx.config.SUPPORT_EMAIL ?? tx.config.MAIL_FROM });
+export async function queueStaffMail(tx: Transaction, { subject, details, command }: StaffMail): Promise<void> {
+  const text = command ? `${details}\n\nnpm run staff -- ${command}\n` : `${details}\n`;
+  await queueMail(tx, { to: tx.config.SUPPORT_EMAIL ?? tx.config.MAIL_FROM, subject, text });
 }

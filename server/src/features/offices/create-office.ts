@@ -1,6 +1,8 @@
+import { formatAddress } from '@dental-shifts/domain/address';
 import { ApiError } from '@dental-shifts/domain/errors';
 import { officesApi } from '@dental-shifts/domain/offices/api';
 import { defineRoute } from '../../core/route';
+import { loadCurrentUser } from '../auth/current-user';
 import { assignUserToOffice } from '../auth/users';
 import { queueStaffMail } from '../notifications/queue-mail';
 import { createOfficeRecord } from '../office-records/office-records';
@@ -20,9 +22,10 @@ export const createOffice = defineRoute(officesApi.createOffice, async (context,
       .executeTakeFirstOrThrow(() => new ApiError('conflict', 'You already have an office.'));
     await createOfficeRecord(tx, officeId);
     await assignUserToOffice(tx, ownerUserId, officeId);
+    const { email } = await loadCurrentUser(tx.db, ownerUserId);
     await queueStaffMail(tx, {
       subject: 'A new office signed up',
-      text: `${officeName}\nOwner's user id: ${ownerUserId}\n`,
+      details: `${officeName}\n${formatAddress(branch.address)}\nOwner: ${email}\nOwner's user id: ${ownerUserId}`,
     });
     return { officeId, ...(await insertBranch(tx, officeId, branchValues)) };
   });

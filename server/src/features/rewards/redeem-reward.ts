@@ -31,6 +31,10 @@ export const redeemReward = defineRoute(rewardsApi.redeemReward, ({ actor, trans
       .set({ status: 'requested', brand, requestedAt: tx.now })
       .where('id', '=', rewardId)
       .execute();
-    await queueStaffMail(tx, { subject: 'A gift card was requested', text: `Reward id: ${rewardId}\n` });
+    await queueStaffMail(tx, {
+      subject: 'A gift card was requested',
+      details: `Reward id: ${rewardId}`,
+      command: 'rewards list',
+    });
   }),
 );

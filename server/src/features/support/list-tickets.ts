@@ -1,9 +1,15 @@
 import { createNotFoundError } from '@dental-shifts/domain/errors';
 import { supportApi } from '@dental-shifts/domain/support/api';
+import { sql } from 'kysely';
 import { getRequester, isOwnedBy, isReadableBy } from '../../access/requester';
 import type { Row } from '../../core/database';
 import { loadPage } from '../../core/paging';
 import { defineRoute } from '../../core/route';
+
+/** SQL on `tickets`. */
+const NEEDS_REPLY = sql<boolean>`status = 'open' AND NOT (
+  SELECT is_from_staff FROM ticket_messages WHERE ticket_id = tickets.id ORDER BY id DESC LIMIT 1
+)`;
 
 function toTicketSummary<Ticket extends Row<'tickets'>>(
   ticket: Ticket,
@@ -25,6 +31,7 @@ export const listAllTickets = defineRoute(supportApi.listAllTickets, ({ db }, { 
     .leftJoin('users', 'users.id', 'tickets.ownerUserId')
     .selectAll('tickets')
     .select(({ fn }) => fn.coalesce('email', 'guestEmail').as('email'))
+    .select(NEEDS_REPLY.as('needsReply'))
     .where('status', '=', status);
   return loadPage(query, { columns: ['updatedAt', 'tickets.id'], direction: 'asc', cursor }, toTicketSummary);
 });

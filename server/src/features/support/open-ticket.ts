@@ -5,8 +5,7 @@ import { getRequester, type Owner } from '../../access/requester';
 import type { Transaction } from '../../core/context';
 import { enforceRateLimit, type RateLimit } from '../../core/rate-limit';
 import { defineRoute } from '../../core/route';
-import { queueStaffMail } from '../notifications/queue-mail';
-import { addTicketMessage } from './ticket-messages';
+import { addTicketMessage, emailStaffAboutTicket } from './ticket-messages';
 
 const TICKETS_PER_REQUESTER: RateLimit = { name: 'tickets-per-requester', maxCount: 10, windowMs: HOUR_MS };
 
@@ -17,6 +16,7 @@ interface NewTicket {
   guestEmail?: string;
 }
 
+/** The caller emails staff. */
 export async function openTicket(
   tx: Transaction,
   owner: Owner,
@@ -28,7 +28,6 @@ export async function openTicket(
     .returning('id')
     .executeTakeFirstOrThrow();
   await addTicketMessage(tx, owner, { ticketId, isFromStaff: false, body, uploadIds });
-  await queueStaffMail(tx, { subject: 'A new support ticket', text: `Ticket id: ${ticketId}\n` });
   return ticketId;
 }
 
@@ -38,5 +37,9 @@ export const createTicket = defineRoute(supportApi.createTicket, async (context,
   await enforceRateLimit(context, TICKETS_PER_REQUESTER, actor?.userId ?? context.clientIp);
 
   const guestEmail = actor ? undefined : replyEmail;
-  return { ticketId: await context.transact((tx) => openTicket(tx, getRequester(context), { ...ticket, guestEmail })) };
+  return context.transact(async (tx) => {
+    const ticketId = await openTicket(tx, getRequester(context), { ...ticket, guestEmail });
+    await emailStaffAboutTicket(tx, ticketId, 'A new support ticket');
+    return { ticketId };
+  });
 });

@@ -7,9 +7,8 @@ import type { Row } from '../../core/database';
 import { enforceRateLimit, type RateLimit } from '../../core/rate-limit';
 import { defineRoute } from '../../core/route';
 import { notifyUser } from '../notifications/notify';
-import { queueStaffMail } from '../notifications/queue-mail';
 import { transferUploads } from '../uploads/attach-uploads';
-import { addTicketMessage, emailTicketOwner } from './ticket-messages';
+import { addTicketMessage, emailStaffAboutTicket, emailTicketOwner } from './ticket-messages';
 
 const REPLIES_PER_REQUESTER: RateLimit = { name: 'replies-per-requester', maxCount: 120, windowMs: HOUR_MS };
 const MAX_MESSAGES_PER_TICKET = 200;
@@ -48,8 +47,7 @@ export const replyToTicket = defineRoute(supportApi.replyToTicket, async (contex
       .executeTakeFirstOrThrow(() => createNotFoundError('request'));
     await assertThreadHasRoom(tx, ticket.id);
     await addTicketMessage(tx, getRequester(context), { ...message, isFromStaff });
-    if (!isFromStaff)
-      return queueStaffMail(tx, { subject: 'A reply on a support ticket', text: `Ticket id: ${ticket.id}\n` });
+    if (!isFromStaff) return emailStaffAboutTicket(tx, ticket.id, 'A reply on a support ticket');
 
     // A file is served only to its owner and to staff, so the reply's images become the ticket owner's.
     await transferUploads(tx, message.uploadIds, ticket);

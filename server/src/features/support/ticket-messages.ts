@@ -3,7 +3,7 @@ import type { Owner } from '../../access/requester';
 import { getAppUrl } from '../../config';
 import type { Transaction } from '../../core/context';
 import type { Row } from '../../core/database';
-import { queueMail } from '../notifications/queue-mail';
+import { queueMail, queueStaffMail } from '../notifications/queue-mail';
 import { attachUploads } from '../uploads/attach-uploads';
 
 type NewTicketMessage = Pick<Row<'ticketMessages'>, 'ticketId' | 'isFromStaff' | 'body' | 'uploadIds'>;
@@ -25,4 +25,8 @@ export async function emailTicketOwner(tx: Transaction, ticket: Row<'tickets'>, 
   const device = user ? 'in the app' : 'on the device that you wrote from';
   const text = `${subject}. You can read it ${device}, and reply there if you still need help:\n\n${getAppUrl(tx.config)}/support/${ticket.id}\n`;
   if (to) await queueMail(tx, { to, subject, text });
+}
+
+export function emailStaffAboutTicket(tx: Transaction, ticketId: string, subject: string): Promise<void> {
+  return queueStaffMail(tx, { subject, details: `Ticket id: ${ticketId}`, command: `tickets show ${ticketId}` });
 }
