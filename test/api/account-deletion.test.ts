@@ -1,14 +1,12 @@
 import { accountsApi } from '@dental-shifts/domain/accounts/api';
 import { authApi } from '@dental-shifts/domain/auth/api';
 import { licensesApi } from '@dental-shifts/domain/licenses/api';
-import { marketplaceApi } from '@dental-shifts/domain/marketplace/api';
-import { shiftsApi } from '@dental-shifts/domain/shifts/api';
 import { expect } from 'vitest';
 import { SAMPLE_PASSWORD, submitLicense } from '../../dev/fixtures/accounts';
 import { applyToShift, bookShift, postShift } from '../../dev/fixtures/shifts';
 import { sharedServerTest as test } from '../support/api-test';
 import { listBellItems } from '../support/bell-items';
-import { getOfficeShift } from '../support/booking-steps';
+import { getOfficeShift, getProviderShift, runSweepsAt, setAustinTime } from '../support/booking-steps';
 import { signIn } from '../support/credentials';
 import { NEXT_MONDAY, TODAY } from '../support/test-server';
 
@@ -42,13 +40,12 @@ test.for(['provider', 'officeOwner'] as const)(
   },
 );
 
-test("a deleted provider's future bookings reopen with notice", async ({ office, provider }) => {
-  const shiftId = await postShift(office, NEXT_MONDAY);
+test("a deleted provider's future bookings reopen with notice", async ({ office, provider, shiftId }) => {
   await bookShift(office, provider, shiftId);
 
   await provider.call(accountsApi.deleteAccount, CONFIRMATION);
 
-  expect(await office.call(shiftsApi.getOfficeShift, { shiftId })).toMatchObject({ status: 'open' });
+  expect(await getOfficeShift(office, shiftId)).toMatchObject({ status: 'open' });
   expect(await listBellItems(office, 'bookingCancelled')).toMatchObject([{ shiftId }]);
 });
 
@@ -69,33 +66,31 @@ test("a deleted provider's current and former names leave the notes of a reopene
   });
 });
 
-test("a deleted provider's applications are withdrawn", async ({ office, provider }) => {
-  const { shiftId } = await applyToShift(provider, await postShift(office, NEXT_MONDAY));
+test("a deleted provider's applications are withdrawn", async ({ office, provider, shiftId }) => {
+  await applyToShift(provider, shiftId);
 
   await provider.call(accountsApi.deleteAccount, CONFIRMATION);
 
-  expect(await office.call(shiftsApi.getOfficeShift, { shiftId })).toMatchObject({ applicantCount: 0 });
+  expect(await getOfficeShift(office, shiftId)).toMatchObject({ applicantCount: 0 });
 });
 
 test('a shift under way completes after its provider is deleted', async ({ server, office, provider }) => {
   const shiftId = await postShift(office, TODAY);
   await bookShift(office, provider, shiftId);
-  server.clock.setTime(`${TODAY}T12:00:00-06:00`);
+  setAustinTime(server, TODAY, '12:00');
 
   await provider.call(accountsApi.deleteAccount, CONFIRMATION);
 
-  server.clock.setTime(`${TODAY}T19:00:00-06:00`);
-  await server.runSweeps();
-  expect(await office.call(shiftsApi.getOfficeShift, { shiftId })).toMatchObject({ status: 'completed' });
+  await runSweepsAt(server, TODAY, '19:00');
+  expect(await getOfficeShift(office, shiftId)).toMatchObject({ status: 'completed' });
 });
 
-test("an owner's deletion cancels the office's shifts with notice", async ({ office, provider }) => {
-  const shiftId = await postShift(office, NEXT_MONDAY);
+test("an owner's deletion cancels the office's shifts with notice", async ({ office, provider, shiftId }) => {
   await bookShift(office, provider, shiftId);
 
   await office.call(accountsApi.deleteAccount, CONFIRMATION);
 
-  expect(await provider.call(marketplaceApi.getShift, { shiftId })).toMatchObject({ status: 'cancelled' });
+  expect(await getProviderShift(provider, shiftId)).toMatchObject({ status: 'cancelled' });
   expect(await listBellItems(provider, 'bookingCancelled')).toMatchObject([{ shiftId }]);
 });
 
@@ -105,7 +100,7 @@ test("a delegate's deletion leaves the office's shifts open", async ({ server, o
 
   await delegate.call(accountsApi.deleteAccount, CONFIRMATION);
 
-  expect(await office.call(shiftsApi.getOfficeShift, { shiftId })).toMatchObject({ status: 'open' });
+  expect(await getOfficeShift(office, shiftId)).toMatchObject({ status: 'open' });
 });
 
 test('an owner, a delegate and their applicant can delete their accounts simultaneously', async ({ server }) => {

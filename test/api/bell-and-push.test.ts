@@ -24,10 +24,15 @@ async function readPushes(server: TestServer, pushToken: string) {
   return server.standIns.expoPush.pushes.filter(({ to }) => to === pushToken);
 }
 
-test('the owner and each delegate get a bell item with its shift and branch', async ({ server, office, provider }) => {
+test('the owner and each delegate get a bell item with its shift and branch', async ({
+  server,
+  office,
+  provider,
+  shiftId,
+}) => {
   const delegate = await server.createDelegate(office);
 
-  const { shiftId } = await applyToShift(provider, await postShift(office, NEXT_MONDAY));
+  await applyToShift(provider, shiftId);
 
   const expected = [{ title: 'Hana Sample applied', shiftId, branchName: 'Maple Branch', isRead: false }];
   expect(await listBellItems(office, 'applicationReceived')).toMatchObject(expected);
@@ -44,9 +49,9 @@ test('marking one item as read leaves the others unread', async ({ office, provi
   expect(await office.call(notificationsApi.countUnread, {})).toMatchObject({ notificationCount: 1 });
 });
 
-test("marking all items as read leaves a colleague's unread", async ({ server, office, provider }) => {
+test("marking all items as read leaves a colleague's unread", async ({ server, office, provider, shiftId }) => {
   const delegate = await server.createDelegate(office);
-  await applyToShift(provider, await postShift(office, NEXT_MONDAY));
+  await applyToShift(provider, shiftId);
 
   await office.call(notificationsApi.markNotificationsRead, {});
 
@@ -54,10 +59,15 @@ test("marking all items as read leaves a colleague's unread", async ({ server, o
   expect(await delegate.call(notificationsApi.countUnread, {})).toMatchObject({ notificationCount: 1 });
 });
 
-test("a push carries its bell item's target to each of the user's devices", async ({ server, office, provider }) => {
+test("a push carries its bell item's target to each of the user's devices", async ({
+  server,
+  office,
+  provider,
+  shiftId,
+}) => {
   const pushTokens = [await registerDevice(office), await registerDevice(await signIn(server, office.email))];
 
-  const { shiftId } = await applyToShift(provider, await postShift(office, NEXT_MONDAY));
+  await applyToShift(provider, shiftId);
 
   const [{ notificationId, type, title, body }] = await listBellItems(office, 'applicationReceived');
   for (const pushToken of pushTokens)
@@ -77,12 +87,12 @@ test("a push leaves out the message's text", async ({ server, office, provider }
   expect(pushedText).not.toContain('under the mat');
 });
 
-test('a device that signed out gets no push', async ({ server, office, provider }) => {
+test('a device that signed out gets no push', async ({ server, office, provider, shiftId }) => {
   const device = await signIn(server, office.email);
   const pushToken = await registerDevice(device);
   await device.call(authApi.signOut, {});
 
-  await applyToShift(provider, await postShift(office, NEXT_MONDAY));
+  await applyToShift(provider, shiftId);
 
   expect(await readPushes(server, pushToken)).toEqual([]);
 });
@@ -91,51 +101,57 @@ test("after an offline sign-out, the device's next user gets no push of the firs
   server,
   office,
   provider,
+  shiftId,
 }) => {
   const pushToken = await registerDevice(office);
   await registerDevice(await server.createAccount('provider'), pushToken);
 
-  await applyToShift(provider, await postShift(office, NEXT_MONDAY));
+  await applyToShift(provider, shiftId);
 
   expect(await readPushes(server, pushToken)).toEqual([]);
 });
 
-test('a removed delegate gets no push', async ({ server, office, provider }) => {
+test('a removed delegate gets no push', async ({ server, office, provider, shiftId }) => {
   const delegate = await server.createDelegate(office);
   const pushToken = await registerDevice(delegate);
   await office.call(delegatesApi.removeDelegate, { delegateId: delegate.id });
 
-  await applyToShift(provider, await postShift(office, NEXT_MONDAY));
+  await applyToShift(provider, shiftId);
 
   expect(await readPushes(server, pushToken)).toEqual([]);
 });
 
-test('a lost push still has its bell item', async ({ server, office, provider, onTestFinished }) => {
+test('a lost push still has its bell item', async ({ server, office, provider, shiftId, onTestFinished }) => {
   const pushToken = await registerDevice(office);
   server.standIns.expoPush.isDown = true;
   onTestFinished(() => {
     server.standIns.expoPush.isDown = false;
   });
 
-  await applyToShift(provider, await postShift(office, NEXT_MONDAY));
+  await applyToShift(provider, shiftId);
 
   expect(await readPushes(server, pushToken)).toEqual([]);
   expect(await listBellItems(office, 'applicationReceived')).toHaveLength(1);
 });
 
-test('DeviceNotRegistered in a ticket retires the token', async ({ server, office, provider }) => {
+test('DeviceNotRegistered in a ticket retires the token', async ({ server, office, provider, shiftId }) => {
   const pushToken = await registerDevice(office);
   server.standIns.expoPush.unregisteredTokens.add(pushToken);
 
-  await applyToShift(provider, await postShift(office, NEXT_MONDAY));
+  await applyToShift(provider, shiftId);
 
   await server.drainJobs();
   expect(await searchDatabase(server, [pushToken])).toEqual([]);
 });
 
-test('DeviceNotRegistered in a receipt retires the token after 15 minutes', async ({ server, office, provider }) => {
+test('DeviceNotRegistered in a receipt retires the token after 15 minutes', async ({
+  server,
+  office,
+  provider,
+  shiftId,
+}) => {
   const pushToken = await registerDevice(office);
-  await applyToShift(provider, await postShift(office, NEXT_MONDAY));
+  await applyToShift(provider, shiftId);
   await server.drainJobs();
   server.standIns.expoPush.unregisteredTokens.add(pushToken);
 

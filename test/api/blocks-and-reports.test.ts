@@ -1,27 +1,24 @@
 import { applicationsApi } from '@dental-shifts/domain/applications/api';
 import { browseApi } from '@dental-shifts/domain/browse/api';
-import { marketplaceApi } from '@dental-shifts/domain/marketplace/api';
 import { messagingApi } from '@dental-shifts/domain/messaging/api';
 import { moderationApi } from '@dental-shifts/domain/moderation/api';
 import { notificationsApi } from '@dental-shifts/domain/notifications/api';
 import { pingsApi } from '@dental-shifts/domain/pings/api';
-import { shiftsApi } from '@dental-shifts/domain/shifts/api';
 import { expect } from 'vitest';
 import { applyToShift, bookShift, getConversationId, postShift } from '../../dev/fixtures/shifts';
 import { SUPPORT_EMAIL } from '../../dev/stand-ins/start-stand-ins';
 import { sharedServerTest as test } from '../support/api-test';
 import { listBellItems } from '../support/bell-items';
+import { getOfficeShift, getProviderShift } from '../support/booking-steps';
 import { openConversation } from '../support/conversations';
 import { NEXT_MONDAY, TODAY } from '../support/test-server';
 
 const NOT_FOUND = { code: 'notFound' };
 
-test('a blocked pair no longer see each other', async ({ office, provider }) => {
-  const shiftId = await postShift(office, NEXT_MONDAY);
-
+test('a blocked pair no longer see each other', async ({ office, provider, shiftId }) => {
   await provider.call(moderationApi.blockCounterpart, { counterpartId: office.officeId });
 
-  await expect(provider.call(marketplaceApi.getShift, { shiftId })).rejects.toMatchObject(NOT_FOUND);
+  await expect(getProviderShift(provider, shiftId)).rejects.toMatchObject(NOT_FOUND);
   await expect(
     office.call(browseApi.getProvider, { branchId: office.branchId, providerId: provider.id }),
   ).rejects.toMatchObject(NOT_FOUND);
@@ -59,17 +56,17 @@ test('a block hides the conversation and its unread mark', async ({ office, prov
   expect(await provider.call(notificationsApi.countUnread, {})).toMatchObject({ conversationCount: 0 });
 });
 
-test("a block removes the provider from the office's applicants", async ({ office, provider }) => {
-  const { shiftId } = await applyToShift(provider, await postShift(office, NEXT_MONDAY));
+test("a block removes the provider from the office's applicants", async ({ office, provider, shiftId }) => {
+  await applyToShift(provider, shiftId);
 
   await office.call(moderationApi.blockCounterpart, { counterpartId: provider.id });
 
   expect(await office.call(applicationsApi.listApplicants, { shiftId })).toMatchObject({ items: [] });
-  expect(await office.call(shiftsApi.getOfficeShift, { shiftId })).toMatchObject({ applicantCount: 0 });
+  expect(await getOfficeShift(office, shiftId)).toMatchObject({ applicantCount: 0 });
 });
 
-test('an application made before a block causes no alert after it', async ({ server, office, provider }) => {
-  const { shiftId } = await applyToShift(provider, await postShift(office, NEXT_MONDAY));
+test('an application made before a block causes no alert after it', async ({ server, office, provider, shiftId }) => {
+  await applyToShift(provider, shiftId);
   await provider.call(moderationApi.blockCounterpart, { counterpartId: office.officeId });
 
   await bookShift(office, await server.createProvider(), shiftId);
@@ -84,17 +81,16 @@ test("a block leaves the provider's applications to other offices", async ({ ser
 
   await office.call(moderationApi.blockCounterpart, { counterpartId: provider.id });
 
-  expect(await otherOffice.call(shiftsApi.getOfficeShift, { shiftId })).toMatchObject({ applicantCount: 1 });
+  expect(await getOfficeShift(otherOffice, shiftId)).toMatchObject({ applicantCount: 1 });
 });
 
-test('a blocked pair keep the booking that they have, and its conversation', async ({ office, provider }) => {
-  const shiftId = await postShift(office, NEXT_MONDAY);
+test('a blocked pair keep the booking that they have, and its conversation', async ({ office, provider, shiftId }) => {
   const bookingId = await bookShift(office, provider, shiftId);
 
   await office.call(moderationApi.blockCounterpart, { counterpartId: provider.id });
 
   const conversationId = await getConversationId(provider, shiftId);
-  expect(await provider.call(marketplaceApi.getShift, { shiftId })).toMatchObject({ bookingId });
+  expect(await getProviderShift(provider, shiftId)).toMatchObject({ bookingId });
   expect(await provider.call(messagingApi.sendMessage, { conversationId, body: 'Hi' })).toHaveProperty('messageId');
 });
 

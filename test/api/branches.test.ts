@@ -1,18 +1,22 @@
-import { marketplaceApi } from '@dental-shifts/domain/marketplace/api';
 import { officesApi } from '@dental-shifts/domain/offices/api';
 import { pingsApi } from '@dental-shifts/domain/pings/api';
-import { shiftsApi } from '@dental-shifts/domain/shifts/api';
 import { expect } from 'vitest';
 import { AUSTIN_ADDRESS, type OfficeAccount } from '../../dev/fixtures/accounts';
 import { applyToShift, bookShift, postShift } from '../../dev/fixtures/shifts';
 import { sharedServerTest as test } from '../support/api-test';
 import { listBellItems } from '../support/bell-items';
-import { listCalendarEvents } from '../support/booking-steps';
+import {
+  getOfficeShift,
+  getProviderShift,
+  listCalendarEvents,
+  runSweepsAt,
+  setAustinTime,
+} from '../support/booking-steps';
 import { connectCalendar } from '../support/google-consent';
 import { NEXT_MONDAY, TODAY } from '../support/test-server';
+import { ROUND_ROCK_ADDRESS, TULSA_ADDRESS } from './fixtures/addresses';
 
 const NEARBY_ADDRESS = { ...AUSTIN_ADDRESS, street: '90 Other St' };
-const ROUND_ROCK_ADDRESS = { street: '7 Example Ct', city: 'Round Rock', state: 'TX', zip: '78664' };
 const EL_PASO_ADDRESS = { street: '3 Example Way', city: 'El Paso', state: 'TX', zip: '79901' };
 
 async function addBranch(office: OfficeAccount, fields = {}) {
@@ -31,7 +35,7 @@ async function listBranches(office: OfficeAccount) {
 test("a shift carries its own branch's name and address", async ({ office }) => {
   const shiftId = await postShift(office, NEXT_MONDAY, { branchId: await addBranch(office) });
 
-  expect(await office.call(shiftsApi.getOfficeShift, { shiftId })).toMatchObject({
+  expect(await getOfficeShift(office, shiftId)).toMatchObject({
     branchName: 'Oak Branch',
     address: ROUND_ROCK_ADDRESS,
   });
@@ -45,19 +49,18 @@ test("contact details in a branch's notes are masked", async ({ office }) => {
   ]);
 });
 
-test('a new address updates future shifts and tells those booked', async ({ office, provider }) => {
-  const shiftId = await postShift(office, NEXT_MONDAY);
+test('a new address updates future shifts and tells those booked', async ({ office, provider, shiftId }) => {
   await bookShift(office, provider, shiftId);
 
   await editFirstBranch(office, { address: NEARBY_ADDRESS });
 
-  expect(await provider.call(marketplaceApi.getShift, { shiftId })).toMatchObject({ address: NEARBY_ADDRESS });
+  expect(await getProviderShift(provider, shiftId)).toMatchObject({ address: NEARBY_ADDRESS });
   expect(await listBellItems(provider, 'shiftChanged')).toMatchObject([{ title: 'Your shift moved to 90 Other St' }]);
 });
 
-test('a new address updates the calendar event', async ({ server, office, provider }) => {
+test('a new address updates the calendar event', async ({ server, office, provider, shiftId }) => {
   await connectCalendar(provider);
-  await bookShift(office, provider, await postShift(office, NEXT_MONDAY));
+  await bookShift(office, provider, shiftId);
   await server.drainJobs();
 
   await editFirstBranch(office, { address: NEARBY_ADDRESS });
@@ -68,12 +71,11 @@ test('a new address updates the calendar event', async ({ server, office, provid
 test('a completed shift keeps the address that it had', async ({ server, office, provider }) => {
   const shiftId = await postShift(office, TODAY);
   await bookShift(office, provider, shiftId);
-  server.clock.setTime(`${TODAY}T19:00:00-06:00`);
-  await server.runSweeps();
+  await runSweepsAt(server, TODAY, '19:00');
 
   await editFirstBranch(office, { address: ROUND_ROCK_ADDRESS });
 
-  expect(await office.call(shiftsApi.getOfficeShift, { shiftId })).toMatchObject({
+  expect(await getOfficeShift(office, shiftId)).toMatchObject({
     status: 'completed',
     address: AUSTIN_ADDRESS,
   });
@@ -82,8 +84,8 @@ test('a completed shift keeps the address that it had', async ({ server, office,
 test.for([
   { name: 'over 5 miles', fields: { address: ROUND_ROCK_ADDRESS } },
   { name: 'to another time zone', fields: { timeZone: 'America/Denver' } },
-])('a branch with a booking cannot move $name', async ({ fields }, { office, provider }) => {
-  await bookShift(office, provider, await postShift(office, NEXT_MONDAY));
+])('a branch with a booking cannot move $name', async ({ fields }, { office, provider, shiftId }) => {
+  await bookShift(office, provider, shiftId);
 
   await expect(editFirstBranch(office, fields)).rejects.toThrow('This branch has bookings');
 
@@ -101,32 +103,28 @@ test('a branch with a booking cannot move across the street into another state',
   );
 });
 
-test("a distant move withdraws the applications to the branch's open shifts", async ({ office, provider }) => {
-  const shiftId = await postShift(office, NEXT_MONDAY);
+test("a distant move withdraws the applications to the branch's open shifts", async ({ office, provider, shiftId }) => {
   await applyToShift(provider, shiftId);
 
   await editFirstBranch(office, { address: ROUND_ROCK_ADDRESS });
 
-  expect(await provider.call(marketplaceApi.getShift, { shiftId })).toMatchObject({
+  expect(await getProviderShift(provider, shiftId)).toMatchObject({
     application: { status: 'withdrawn', endReason: 'shiftChanged' },
   });
 });
 
-test("a move to another state ends the pings for the branch's open shifts", async ({ office, provider }) => {
-  const shiftId = await postShift(office, NEXT_MONDAY);
+test("a move to another state ends the pings for the branch's open shifts", async ({ office, provider, shiftId }) => {
   await office.call(pingsApi.sendPings, { shiftId, providerIds: [provider.id] });
 
-  await editFirstBranch(office, { address: { street: '5 Example Pl', city: 'Tulsa', state: 'OK', zip: '74103' } });
+  await editFirstBranch(office, { address: TULSA_ADDRESS });
 
   expect(await office.call(pingsApi.listPings, {})).toMatchObject({ items: [{ status: 'ignored' }] });
 });
 
-test('an open shift keeps its clock times when its branch changes time zone', async ({ office }) => {
-  const shiftId = await postShift(office, NEXT_MONDAY);
-
+test('an open shift keeps its clock times when its branch changes time zone', async ({ office, shiftId }) => {
   await editFirstBranch(office, { address: EL_PASO_ADDRESS });
 
-  expect(await office.call(shiftsApi.getOfficeShift, { shiftId })).toMatchObject({
+  expect(await getOfficeShift(office, shiftId)).toMatchObject({
     terms: { startTime: '08:00' },
     startsAt: '2027-03-08T15:00:00.000Z',
   });
@@ -162,7 +160,7 @@ test('deleting a branch cancels both of its filled shifts and notifies both prov
 
   expect(await listBranches(office)).toMatchObject([{ name: 'Oak Branch' }]);
   for (const { provider, shiftId } of bookings) {
-    expect(await provider.call(marketplaceApi.getShift, { shiftId })).toMatchObject({ status: 'cancelled' });
+    expect(await getProviderShift(provider, shiftId)).toMatchObject({ status: 'cancelled' });
     expect(await listBellItems(provider, 'bookingCancelled')).toMatchObject([{ shiftId }]);
   }
 });
@@ -171,11 +169,11 @@ test('deleting a branch leaves a shift under way to run its course', async ({ se
   await addBranch(office);
   const shiftId = await postShift(office, TODAY);
   await bookShift(office, provider, shiftId);
-  server.clock.setTime(`${TODAY}T08:00:00-06:00`);
+  setAustinTime(server, TODAY, '08:00');
 
   await office.call(officesApi.deleteBranch, { branchId: office.branchId });
 
-  expect(await provider.call(marketplaceApi.getShift, { shiftId })).toMatchObject({ status: 'filled' });
+  expect(await getProviderShift(provider, shiftId)).toMatchObject({ status: 'filled' });
 });
 
 test('two simultaneous deletions leave one branch', async ({ office }) => {

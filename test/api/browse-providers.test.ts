@@ -15,9 +15,9 @@ import {
 } from '../support/booking-steps';
 import { pickIds } from '../support/results';
 import { NEXT_MONDAY, TODAY, TOMORROW } from '../support/test-server';
+import { ROUND_ROCK_ADDRESS } from './fixtures/addresses';
 
-/** The centers of these ZIPs are about 17 and 74 miles from the default branch. */
-const ROUND_ROCK_ADDRESS = { ...AUSTIN_ADDRESS, city: 'Round Rock', zip: '78664' };
+/** Its ZIP's center is 74 miles from the default branch. */
 const SAN_ANTONIO_ADDRESS = { ...AUSTIN_ADDRESS, city: 'San Antonio', zip: '78205' };
 
 function searchProviders(office: OfficeAccount, filters = {}) {

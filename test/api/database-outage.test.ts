@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { authApi } from '@dental-shifts/domain/auth/api';
 import { UNAUTHENTICATED_CLOSE_CODE, getUserChannel } from '@dental-shifts/domain/channels';
+import { TRY_AGAIN_CLOSE_CODE } from '@dental-shifts/server/realtime/handle-socket';
 import pg from 'pg';
 import { describe, expect, vi } from 'vitest';
 import { SAMPLE_PASSWORD } from '../../dev/fixtures/accounts';
@@ -11,7 +12,6 @@ import { withTemporaryDatabase } from '../support/temporary-database';
 import type { TestServer } from '../support/test-server';
 
 const EMAIL = 'new@example.com';
-const TRY_AGAIN_CLOSE_CODE = 1013;
 const RECOVERY_OPTIONS = { timeout: 30_000 };
 
 const test = apiTest.extend<{ proxy: DatabaseProxy; databaseTimeoutMs: number }>({

@@ -5,13 +5,12 @@ import { delegatesApi } from '@dental-shifts/domain/delegates/api';
 import { DAY_MS } from '@dental-shifts/domain/duration';
 import { messagingApi } from '@dental-shifts/domain/messaging/api';
 import { moderationApi } from '@dental-shifts/domain/moderation/api';
-import { shiftsApi } from '@dental-shifts/domain/shifts/api';
 import { supportApi } from '@dental-shifts/domain/support/api';
 import { expect } from 'vitest';
 import { AUSTIN_ADDRESS, SAMPLE_PASSWORD, type OfficeAccount } from '../../dev/fixtures/accounts';
 import { bookShift, postShift } from '../../dev/fixtures/shifts';
 import { sharedServerTest as test } from '../support/api-test';
-import { setAustinTime } from '../support/booking-steps';
+import { getOfficeShift, setAustinTime } from '../support/booking-steps';
 import { openConversation } from '../support/conversations';
 import { createUniqueEmail, signIn } from '../support/credentials';
 import { connectSocket } from '../support/socket-client';
@@ -134,7 +133,7 @@ test("a removed delegate's shifts and messages stay with the office", async ({ s
 
   await office.call(delegatesApi.removeDelegate, { delegateId: delegate.id });
 
-  expect(await office.call(shiftsApi.getOfficeShift, { shiftId })).toMatchObject({ status: 'open' });
+  expect(await getOfficeShift(office, shiftId)).toMatchObject({ status: 'open' });
   expect(await office.call(messagingApi.listMessages, { conversationId })).toMatchObject({
     items: [{ body: 'Park in the back' }],
   });

@@ -10,12 +10,11 @@ import { test } from '../support/api-test';
 import { addFavorite, runSweepsAt } from '../support/booking-steps';
 import { pickIds } from '../support/results';
 import { NEXT_MONDAY, TODAY, TOMORROW, type TestServer } from '../support/test-server';
+import { ROUND_ROCK_ADDRESS } from './fixtures/addresses';
 
 /** 1.6 and 2.4 miles from the default branch: both round to 2, and the first search radius passes between them. */
 const INNER_ADDRESS = { ...AUSTIN_ADDRESS, zip: '78702' };
 const OUTER_ADDRESS = { ...AUSTIN_ADDRESS, zip: '78704' };
-/** 17 miles away, in another grid cell. */
-const ROUND_ROCK_ADDRESS = { ...AUSTIN_ADDRESS, city: 'Round Rock', zip: '78664' };
 
 function createProviders(server: TestServer, count: number, address = AUSTIN_ADDRESS) {
   return Promise.all(Array.from({ length: count }, () => server.createProvider({ address })));

@@ -1,6 +1,5 @@
 import { DAY_MS, MINUTE_MS } from '@dental-shifts/domain/duration';
 import { licensesApi } from '@dental-shifts/domain/licenses/api';
-import { providersApi } from '@dental-shifts/domain/providers/api';
 import { shiftsApi } from '@dental-shifts/domain/shifts/api';
 import { expect } from 'vitest';
 import { submitLicense, type Account } from '../../dev/fixtures/accounts';
@@ -8,9 +7,10 @@ import { applyToShift, bookShift, postShift } from '../../dev/fixtures/shifts';
 import { SUPPORT_EMAIL } from '../../dev/stand-ins/start-stand-ins';
 import { sharedServerTest as test } from '../support/api-test';
 import { listBellItems } from '../support/bell-items';
+import { getOfficeShift, getProfile } from '../support/booking-steps';
 import { NEXT_MONDAY, TODAY, TOMORROW } from '../support/test-server';
+import { TULSA_ADDRESS } from './fixtures/addresses';
 
-const TULSA_ADDRESS = { street: '12 Sample Rd', city: 'Tulsa', state: 'OK', zip: '74103' };
 const NEW_ROLE = { role: 'dentist', fullName: 'Hana Sample' } as const;
 const NEW_NAME = { role: 'hygienist', fullName: 'Hana Renamed' } as const;
 
@@ -31,9 +31,8 @@ test('staff are emailed about a submission and see it with its files', async ({ 
   expect((await server.readMails(SUPPORT_EMAIL)).filter(({ text }) => text.includes(licenseId))).toHaveLength(1);
 });
 
-test('a provider can apply only after staff verify the license', async ({ server, office }) => {
+test('a provider can apply only after staff verify the license', async ({ server, shiftId }) => {
   const provider = await server.createProvider({ isVerified: false });
-  const shiftId = await postShift(office, NEXT_MONDAY);
   await expect(applyToShift(provider, shiftId)).rejects.toThrow('still reviewing your Texas license');
 
   await server.staff.call(licensesApi.verifyLicense, { licenseId: provider.licenseId });
@@ -89,15 +88,19 @@ test('a renewal in review leaves the verified license in force, with its old dat
   await expect(applyToShift(provider, laterShiftId)).rejects.toThrow('still reviewing');
 });
 
-test('a verified renewal replaces the old license and keeps the bookings', async ({ server, office, provider }) => {
-  const shiftId = await postShift(office, NEXT_MONDAY);
+test('a verified renewal replaces the old license and keeps the bookings', async ({
+  server,
+  office,
+  provider,
+  shiftId,
+}) => {
   await bookShift(office, provider, shiftId);
   const licenseId = await submitLicense(provider, { expiresOn: '2029-03-31' });
 
   await server.staff.call(licensesApi.verifyLicense, { licenseId });
 
   expect(await listLicenses(provider)).toMatchObject([{ status: 'verified', expiresOn: '2029-03-31' }]);
-  expect(await office.call(shiftsApi.getOfficeShift, { shiftId })).toMatchObject({ status: 'filled' });
+  expect(await getOfficeShift(office, shiftId)).toMatchObject({ status: 'filled' });
 });
 
 test('a rejected renewal leaves the verified license in force', async ({ server, provider }) => {
@@ -147,22 +150,21 @@ test('staff see that a submission would change the name', async ({ server, provi
 
 test('a new name takes effect only when staff verify it', async ({ server, provider }) => {
   const licenseId = await submitLicense(provider, { identity: NEW_NAME });
-  expect(await provider.call(providersApi.getProfile, {})).toMatchObject({ fullName: 'Hana Sample' });
+  expect(await getProfile(provider)).toMatchObject({ fullName: 'Hana Sample' });
 
   await server.staff.call(licensesApi.verifyLicense, { licenseId });
 
-  expect(await provider.call(providersApi.getProfile, {})).toMatchObject(NEW_NAME);
+  expect(await getProfile(provider)).toMatchObject(NEW_NAME);
 });
 
-test("a new role ends the old role's licenses and future bookings", async ({ server, office, provider }) => {
-  const shiftId = await postShift(office, NEXT_MONDAY);
+test("a new role ends the old role's licenses and future bookings", async ({ server, office, provider, shiftId }) => {
   await bookShift(office, provider, shiftId);
   const licenseId = await submitLicense(provider, { state: 'OK', identity: NEW_ROLE });
 
   await server.staff.call(licensesApi.verifyLicense, { licenseId });
 
   expect(await listLicenses(provider)).toMatchObject([{ state: 'OK', role: 'dentist' }]);
-  expect(await office.call(shiftsApi.getOfficeShift, { shiftId })).toMatchObject({ status: 'open' });
+  expect(await getOfficeShift(office, shiftId)).toMatchObject({ status: 'open' });
 });
 
 test('a second, different change of name or role is refused while one is in review', async ({ provider }) => {
@@ -179,7 +181,7 @@ test('a change in review can be corrected by resubmitting for its state', async 
 
   await server.staff.call(licensesApi.verifyLicense, { licenseId });
 
-  expect(await provider.call(providersApi.getProfile, {})).toMatchObject(NEW_NAME);
+  expect(await getProfile(provider)).toMatchObject(NEW_NAME);
 });
 
 test('one new role can be in review for several states', async ({ server, provider }) => {
@@ -197,7 +199,7 @@ test('verifying a submission made under the old name does not bring that name ba
 
   for (const licenseId of [newNameId, oldNameId]) await server.staff.call(licensesApi.verifyLicense, { licenseId });
 
-  expect(await provider.call(providersApi.getProfile, {})).toMatchObject(NEW_NAME);
+  expect(await getProfile(provider)).toMatchObject(NEW_NAME);
 });
 
 test('a revocation reopens only the bookings that it covered, with no penalty', async ({
@@ -216,5 +218,5 @@ test('a revocation reopens only the bookings that it covered, with no penalty', 
 
   expect(await office.call(shiftsApi.getOfficeShift, texasShift)).toMatchObject({ status: 'open' });
   expect(await tulsaOffice.call(shiftsApi.getOfficeShift, tulsaShift)).toMatchObject({ status: 'filled' });
-  expect(await provider.call(providersApi.getProfile, {})).toMatchObject({ reliability: 100 });
+  expect(await getProfile(provider)).toMatchObject({ reliability: 100 });
 });

@@ -1,20 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@dental-shifts/domain/duration';
-import { marketplaceApi } from '@dental-shifts/domain/marketplace/api';
 import { messagingApi } from '@dental-shifts/domain/messaging/api';
 import { notificationsApi } from '@dental-shifts/domain/notifications/api';
 import { PAGE_SIZE } from '@dental-shifts/domain/paging';
 import { expect } from 'vitest';
-import { applyToShift, getConversationId, postSeries, postShift } from '../../dev/fixtures/shifts';
+import { applyToShift, getConversationId, postSeries } from '../../dev/fixtures/shifts';
 import { sharedServerTest as test } from '../support/api-test';
 import { listBellItems } from '../support/bell-items';
+import { getProviderShift } from '../support/booking-steps';
 import { openConversation } from '../support/conversations';
 import { searchDatabase } from '../support/search-database';
 import { NEXT_MONDAY, TOMORROW } from '../support/test-server';
 
-test('a conversation exists only after an application', async ({ office, provider }) => {
-  const shiftId = await postShift(office, NEXT_MONDAY);
-  expect(await provider.call(marketplaceApi.getShift, { shiftId })).toMatchObject({ conversationId: null });
+test('a conversation exists only after an application', async ({ office, provider, shiftId }) => {
+  expect(await getProviderShift(provider, shiftId)).toMatchObject({ conversationId: null });
 
   await applyToShift(provider, shiftId);
 

@@ -5,6 +5,7 @@ import { expect } from 'vitest';
 import { AUSTIN_ADDRESS, submitLicense, type Account } from '../../dev/fixtures/accounts';
 import { SUPPORT_EMAIL } from '../../dev/stand-ins/start-stand-ins';
 import { sharedServerTest as test } from '../support/api-test';
+import { getProfile } from '../support/booking-steps';
 import type { TestServer } from '../support/test-server';
 
 const PROFILE = { role: 'hygienist', fullName: 'Hana Sample', address: AUSTIN_ADDRESS } as const;
@@ -79,13 +80,13 @@ test.for([
 
   await provider.call(providersApi.createProfile, { ...PROFILE, address: { ...AUSTIN_ADDRESS, state, zip } });
 
-  expect(await provider.call(providersApi.getProfile, {})).toMatchObject({ address: { state: expectedState, zip } });
+  expect(await getProfile(provider)).toMatchObject({ address: { state: expectedState, zip } });
 });
 
 test('a name keeps its apostrophe and accents', async ({ server }) => {
   const provider = await server.createProvider({ fullName: "Renée O'Núñez" });
 
-  expect(await provider.call(providersApi.getProfile, {})).toMatchObject({ fullName: "Renée O'Núñez" });
+  expect(await getProfile(provider)).toMatchObject({ fullName: "Renée O'Núñez" });
 });
 
 test("the geocoder's match is used, also for a ZIP that the data set lacks", async ({ server }) => {

@@ -8,12 +8,10 @@ import { checkInsApi } from '@dental-shifts/domain/check-ins/api';
 import { delegatesApi } from '@dental-shifts/domain/delegates/api';
 import { hiringApi } from '@dental-shifts/domain/hiring/api';
 import { licensesApi } from '@dental-shifts/domain/licenses/api';
-import { marketplaceApi } from '@dental-shifts/domain/marketplace/api';
 import { messagingApi } from '@dental-shifts/domain/messaging/api';
 import { moderationApi } from '@dental-shifts/domain/moderation/api';
 import { notificationsApi } from '@dental-shifts/domain/notifications/api';
 import { pingsApi } from '@dental-shifts/domain/pings/api';
-import { shiftsApi } from '@dental-shifts/domain/shifts/api';
 import { supportApi } from '@dental-shifts/domain/support/api';
 import { expect } from 'vitest';
 import {
@@ -26,7 +24,13 @@ import {
 } from '../../dev/fixtures/accounts';
 import { applyToShift, bookShift, postShift } from '../../dev/fixtures/shifts';
 import { test } from '../support/api-test';
-import { cancelAsProvider } from '../support/booking-steps';
+import {
+  cancelAsProvider,
+  getOfficeShift,
+  getProviderShift,
+  runSweepsAt,
+  setAustinTime,
+} from '../support/booking-steps';
 import { openConversation } from '../support/conversations';
 import { addMobileNumber, createGuest } from '../support/credentials';
 import { searchDatabase } from '../support/search-database';
@@ -66,8 +70,7 @@ async function addCommonPersonalData(server: TestServer, account: Account) {
 async function completeShift(server: TestServer, office: OfficeAccount, provider: Account) {
   const shiftId = await postShift(office, TODAY);
   await bookShift(office, provider, shiftId);
-  server.clock.setTime(`${TODAY}T19:00:00-06:00`);
-  await server.runSweeps();
+  await runSweepsAt(server, TODAY, '19:00');
   return shiftId;
 }
 
@@ -76,7 +79,7 @@ async function addOfficeRowsNamingProvider(server: TestServer, office: OfficeAcc
   const reopenedShiftId = await postShift(office, NEXT_MONDAY, { notes: TEXT });
   await cancelAsProvider(provider, await bookShift(office, provider, reopenedShiftId));
   const bookingId = await bookShift(office, provider, await postShift(office, TOMORROW, { notes: TEXT }));
-  server.clock.setTime(`${TOMORROW}T09:00:00-06:00`);
+  setAustinTime(server, TOMORROW, '09:00');
   await office.call(bookingsApi.reportProblem, { bookingId, body: TEXT });
   await office.call(moderationApi.reportCounterpart, { counterpartId: provider.id, body: TEXT });
   const { conversationId } = await openConversation(office, provider);
@@ -134,7 +137,7 @@ test("deleting a provider erases their data and files, and past shifts read 'For
   await expectDeletionToErase(server, provider, [provider.email, NAME, PHONE, ...addressTerms, ...licenseTerms]);
 
   expect(await readdir(server.uploadDirectory)).toEqual([]);
-  expect(await office.call(shiftsApi.getOfficeShift, { shiftId })).toMatchObject({
+  expect(await getOfficeShift(office, shiftId)).toMatchObject({
     status: 'completed',
     booking: { provider: { fullName: 'Former professional', distanceMiles: null }, licenseNumber: null },
   });
@@ -155,13 +158,13 @@ test("deleting an owner erases their data and files and their delegates', and pa
   for (const sender of [office, provider]) await sender.call(messagingApi.sendMessage, { conversationId, body: TEXT });
   await provider.call(moderationApi.reportCounterpart, { counterpartId: office.officeId, body: TEXT });
   const bookingId = await bookShift(office, provider, await postShift(office, TOMORROW));
-  server.clock.setTime(`${TOMORROW}T09:00:00-06:00`);
+  setAustinTime(server, TOMORROW, '09:00');
   await provider.call(bookingsApi.reportProblem, { bookingId, body: TEXT });
 
   await expectDeletionToErase(server, office, [office.email, NAME, PHONE, delegate.email, 'invited@example.com']);
 
   expect(await readdir(server.uploadDirectory)).toEqual(providerFiles);
-  expect(await provider.call(marketplaceApi.getShift, { shiftId })).toMatchObject({
+  expect(await getProviderShift(provider, shiftId)).toMatchObject({
     status: 'completed',
     address: AUSTIN_ADDRESS,
   });
@@ -183,7 +186,7 @@ test('deleting a delegate erases their data and files, and past shifts remain', 
   await expectDeletionToErase(server, delegate, [delegate.email, NAME, PHONE]);
 
   expect(await readdir(server.uploadDirectory)).toEqual(providerFiles);
-  expect(await office.call(shiftsApi.getOfficeShift, { shiftId })).toMatchObject({ status: 'completed' });
+  expect(await getOfficeShift(office, shiftId)).toMatchObject({ status: 'completed' });
 });
 
 test('deleting a staff user erases their email, and their recorded actions remain', async ({ server, provider }) => {

@@ -7,10 +7,9 @@ import { expect } from 'vitest';
 import { AUSTIN_ADDRESS, uploadSampleImage, type Account, type OfficeAccount } from '../../dev/fixtures/accounts';
 import { postShift } from '../../dev/fixtures/shifts';
 import { sharedServerTest as test } from '../support/api-test';
+import { getProfile } from '../support/booking-steps';
 import { NEXT_MONDAY } from '../support/test-server';
-
-/** About 17 miles from the sample office. */
-const ROUND_ROCK_ADDRESS = { street: '7 Example Ct', city: 'Round Rock', state: 'TX', zip: '78664' };
+import { ROUND_ROCK_ADDRESS } from './fixtures/addresses';
 
 async function measureMilesToOffice(provider: Account, office: OfficeAccount) {
   const shift = await provider.call(marketplaceApi.getShift, { shiftId: await postShift(office, NEXT_MONDAY) });
@@ -24,7 +23,7 @@ async function addCprCard(provider: Account) {
 }
 
 test('a new profile has a 25-mile commute, full reliability and no rating', async ({ provider }) => {
-  expect(await provider.call(providersApi.getProfile, {})).toMatchObject({
+  expect(await getProfile(provider)).toMatchObject({
     commuteMiles: 25,
     reliability: 100,
     rating: null,
@@ -40,7 +39,7 @@ test('commute, availability and experience are saved', async ({ provider }) => {
   await provider.call(providersApi.setAvailability, availability);
   await provider.call(providersApi.setExperience, experience);
 
-  expect(await provider.call(providersApi.getProfile, {})).toMatchObject({
+  expect(await getProfile(provider)).toMatchObject({
     ...commute,
     ...availability,
     ...experience,
@@ -57,7 +56,7 @@ test('a saved search location takes precedence over a later home address', async
   await provider.call(providersApi.setSearchLocation, { zip: ROUND_ROCK_ADDRESS.zip });
   await provider.call(providersApi.setAddress, { address: AUSTIN_ADDRESS });
 
-  expect(await provider.call(providersApi.getProfile, {})).toMatchObject({
+  expect(await getProfile(provider)).toMatchObject({
     searchLocationLabel: 'Round Rock, TX 78664',
   });
   expect(await measureMilesToOffice(provider, office)).toBe(17);

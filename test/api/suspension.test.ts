@@ -5,7 +5,6 @@ import { browseApi } from '@dental-shifts/domain/browse/api';
 import { MINUTE_MS } from '@dental-shifts/domain/duration';
 import { marketplaceApi } from '@dental-shifts/domain/marketplace/api';
 import { messagingApi } from '@dental-shifts/domain/messaging/api';
-import { shiftsApi } from '@dental-shifts/domain/shifts/api';
 import { supportApi } from '@dental-shifts/domain/support/api';
 import { uploadsApi } from '@dental-shifts/domain/uploads/api';
 import { expect } from 'vitest';
@@ -13,6 +12,7 @@ import { SAMPLE_PASSWORD, uploadSampleImage } from '../../dev/fixtures/accounts'
 import { bookShift, postShift } from '../../dev/fixtures/shifts';
 import { sharedServerTest as test } from '../support/api-test';
 import { listBellItems } from '../support/bell-items';
+import { getOfficeShift, getProviderShift, setAustinTime } from '../support/booking-steps';
 import { openConversation } from '../support/conversations';
 import { signIn } from '../support/credentials';
 import { NEXT_MONDAY, type TestServer, TODAY } from '../support/test-server';
@@ -44,13 +44,17 @@ test('a suspended user keeps only Support and account deletion', async ({ server
   expect(await provider.send(accountsApi.deleteAccount, { password: SAMPLE_PASSWORD })).toHaveProperty('status', 204);
 });
 
-test('suspending a provider reopens their future bookings with notice', async ({ server, office, provider }) => {
-  const shiftId = await postShift(office, NEXT_MONDAY);
+test('suspending a provider reopens their future bookings with notice', async ({
+  server,
+  office,
+  provider,
+  shiftId,
+}) => {
   await bookShift(office, provider, shiftId);
 
   await server.staff.call(accountsApi.suspendUser, { userId: provider.id });
 
-  expect(await office.call(shiftsApi.getOfficeShift, { shiftId })).toMatchObject({ status: 'open' });
+  expect(await getOfficeShift(office, shiftId)).toMatchObject({ status: 'open' });
   expect(await listBellItems(office, 'bookingCancelled')).toMatchObject([{ shiftId }]);
 });
 
@@ -65,13 +69,12 @@ test('offices can neither find nor message a suspended provider', async ({ serve
   await expect(office.call(messagingApi.sendMessage, { conversationId, body: 'Hi' })).rejects.toThrow('no longer');
 });
 
-test("suspending an owner cancels the office's shifts with notice", async ({ server, office, provider }) => {
-  const shiftId = await postShift(office, NEXT_MONDAY);
+test("suspending an owner cancels the office's shifts with notice", async ({ server, office, provider, shiftId }) => {
   await bookShift(office, provider, shiftId);
 
   await server.staff.call(accountsApi.suspendUser, { userId: office.id });
 
-  expect(await provider.call(marketplaceApi.getShift, { shiftId })).toMatchObject({ status: 'cancelled' });
+  expect(await getProviderShift(provider, shiftId)).toMatchObject({ status: 'cancelled' });
   expect(await listBellItems(provider, 'bookingCancelled')).toMatchObject([{ shiftId }]);
 });
 
@@ -91,7 +94,7 @@ test("suspending a delegate leaves the office's shifts open", async ({ server, o
 
   await server.staff.call(accountsApi.suspendUser, { userId: delegate.id });
 
-  expect(await office.call(shiftsApi.getOfficeShift, { shiftId })).toMatchObject({ status: 'open' });
+  expect(await getOfficeShift(office, shiftId)).toMatchObject({ status: 'open' });
 });
 
 test("a suspended delegate gets no mail about the office's bookings", async ({ server, office, provider, shiftId }) => {
@@ -138,7 +141,7 @@ test('a reinstated owner can post again', async ({ server, office }) => {
   await server.staff.call(accountsApi.reinstateUser, { userId: office.id });
 
   const shiftId = await postShift(office, NEXT_MONDAY);
-  expect(await office.call(shiftsApi.getOfficeShift, { shiftId })).toMatchObject({ status: 'open' });
+  expect(await getOfficeShift(office, shiftId)).toMatchObject({ status: 'open' });
 });
 
 test('staff cannot suspend themselves', async ({ server }) => {
@@ -162,7 +165,7 @@ test('a reinstated owner finds the bell item of a problem reported during the su
   provider,
 }) => {
   const bookingId = await bookShift(office, provider, await postShift(office, TODAY));
-  server.clock.setTime(`${TODAY}T09:00:00-06:00`);
+  setAustinTime(server, TODAY, '09:00');
   await server.staff.call(accountsApi.suspendUser, { userId: office.id });
 
   await provider.call(bookingsApi.reportProblem, { bookingId, body: 'The office was locked.' });
