@@ -39,6 +39,17 @@ test('subscribing before authenticating closes the socket', async ({ server, off
   expect(await socket.waitForClose()).toBe(UNAUTHENTICATED_CLOSE_CODE);
 });
 
+test('a socket can subscribe to 20 conversations', async ({ server, office, provider }) => {
+  const conversations = await Promise.all(Array.from({ length: 21 }, () => openConversation(office, provider)));
+  const socket = await connectToChannel(server.url, office);
+
+  const answers = [];
+  for (const { conversationId } of conversations)
+    answers.push(await socket.subscribeToChannel(getConversationChannel(conversationId)));
+
+  expect(answers).toEqual([...Array(20).fill('subscribed'), 'refused']);
+});
+
 test('a bell item arrives live, as the list shows it', async ({ server, office, provider, shiftId }) => {
   const socket = await connectToChannel(server.url, office);
 

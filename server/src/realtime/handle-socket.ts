@@ -16,7 +16,7 @@ import { getAccountChannel, getOfficeChannel, sendFrame, type Subscriber, type S
 
 const AUTHENTICATION_TIMEOUT_MS = 10_000;
 const MAX_FRAMES_PER_MINUTE = 120;
-const MAX_CHANNEL_COUNT = 20;
+const MAX_CONVERSATION_COUNT = 20;
 const POLICY_VIOLATION_CLOSE_CODE = 1008;
 export const TRY_AGAIN_CLOSE_CODE = 1013;
 
@@ -41,8 +41,10 @@ async function isChannelAllowed(
   if (channel === getUserChannel(actor.userId)) return true;
 
   const { data: conversationId } = idSchema.safeParse(channel.split('.')[1]);
-  if (!conversationId || channel !== getConversationChannel(conversationId) || channels.size >= MAX_CHANNEL_COUNT)
-    return false;
+  if (!conversationId || channel !== getConversationChannel(conversationId)) return false;
+  const otherConversations = [...channels].filter((name) => name.startsWith('conv.') && name !== channel);
+  if (otherConversations.length >= MAX_CONVERSATION_COUNT) return false;
+
   const conversation = await db
     .selectFrom('conversations')
     .select('id')
