@@ -1,6 +1,6 @@
 import type { Endpoint } from '@dental-shifts/domain/endpoint';
 import type { Page } from '@dental-shifts/domain/paging';
-import { Argument, type Command } from 'commander';
+import { Argument, InvalidArgumentError, type Command } from 'commander';
 import { z } from 'zod';
 import { formatOutput } from './format-output';
 import { loadClient } from './session';
@@ -8,8 +8,14 @@ import { loadClient } from './session';
 function createArgument(name: string, schema: z.ZodType): Argument {
   const { enum: choices, default: defaultValue } = z.toJSONSchema(schema, { io: 'input' });
   const argument = new Argument(defaultValue === undefined ? `<${name}>` : `[${name}]`, choices && 'one of');
-  if (choices) argument.choices(choices.map(String));
-  return argument.default(defaultValue);
+  if (choices) return argument.choices(choices.map(String)).default(defaultValue);
+
+  // The server validates too, but its message would not name the argument.
+  return argument.argParser((value) => {
+    const [issue] = schema.safeParse(value).error?.issues ?? [];
+    if (issue) throw new InvalidArgumentError(issue.message);
+    return value;
+  });
 }
 
 function printPage({ items, nextCursor }: Page<unknown>): void {

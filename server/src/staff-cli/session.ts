@@ -22,6 +22,12 @@ export async function loadClient(command: Command): Promise<ApiClient> {
   return createApiClient(serverUrl, token);
 }
 
+function parseOrigin(serverUrl: string): string {
+  if (!/^https?:\/\//i.test(serverUrl))
+    throw new Error(`serverUrl must start with https:// or http://, but is ${serverUrl}`);
+  return new URL(serverUrl).origin;
+}
+
 async function signIn(sessionPath: string, serverUrl: string, email: string, password: string): Promise<void> {
   const session = await createApiClient(serverUrl).call(authApi.signIn, { email, password, staySignedIn: false });
   if (session.user.kind !== 'staff') {
@@ -51,7 +57,7 @@ export function addSessionCommands(program: Command, readPassword: () => Promise
     .command('sign-in <serverUrl> <email>')
     .description('Sign in. Asks for the password')
     .action(async (serverUrl: string, email: string) =>
-      signIn(getSessionPath(program), new URL(serverUrl).origin, email, await readPassword()),
+      signIn(getSessionPath(program), parseOrigin(serverUrl), email, await readPassword()),
     );
   program
     .command('sign-out')

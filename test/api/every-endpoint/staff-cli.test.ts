@@ -111,6 +111,12 @@ test('sign-in refuses an account that is not staff', async ({ server }) => {
   await expect(runCommand('sign-in', server.url, PRIVATE_VALUES.ownerEmail)).rejects.toThrow('is not a staff account');
 });
 
+test('sign-in explains a server address without a scheme', async ({ server }) => {
+  await expect(runCommand('sign-in', new URL(server.url).host, server.staff.email)).rejects.toThrow(
+    'must start with https://',
+  );
+});
+
 test('a command after sign-out asks for a sign-in', async () => {
   await runCommand('sign-out');
 

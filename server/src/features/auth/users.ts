@@ -1,5 +1,5 @@
 import type { UserKind } from '@dental-shifts/domain/auth/api';
-import { ApiError, createNotFoundError } from '@dental-shifts/domain/errors';
+import { ApiError } from '@dental-shifts/domain/errors';
 import { sql, type NotNull } from 'kysely';
 import type { Transaction } from '../../core/context';
 import type { Database, Row } from '../../core/database';
@@ -54,7 +54,9 @@ export async function setUserSuspended(
     .where('suspendedAt', isSuspended ? 'is' : 'is not', null)
     .returningAll()
     .$narrowType<{ email: NotNull }>()
-    .executeTakeFirstOrThrow(() => createNotFoundError(isSuspended ? 'active user' : 'suspended user'));
+    .executeTakeFirstOrThrow(
+      () => new ApiError('notFound', `This user is ${isSuspended ? 'already' : 'not'} suspended, or does not exist.`),
+    );
 }
 
 export async function anonymizeUser(tx: Transaction, userId: string, email: string): Promise<void> {

@@ -1,4 +1,4 @@
-import { createNotFoundError } from '@dental-shifts/domain/errors';
+import { ApiError } from '@dental-shifts/domain/errors';
 import { supportApi } from '@dental-shifts/domain/support/api';
 import { defineRoute } from '../../core/route';
 import { notifyUser } from '../notifications/notify';
@@ -12,7 +12,7 @@ export const resolveTicket = defineRoute(supportApi.resolveTicket, ({ transact }
       .where('id', '=', ticketId)
       .where('status', '=', 'open')
       .returningAll()
-      .executeTakeFirstOrThrow(() => createNotFoundError('open ticket'));
+      .executeTakeFirstOrThrow(() => new ApiError('notFound', 'This ticket is already resolved, or does not exist.'));
 
     const title = 'Your support request was resolved';
     await emailTicketOwner(tx, ticket, title);
