@@ -81,7 +81,7 @@ aroundAll(async (runTests) => {
       PORT: '0',
       PUBLIC_URL: 'http://127.0.0.1',
       SECRET_KEY: 'k'.repeat(32),
-      UPLOAD_DIR: directory,
+      UPLOAD_DIR: join(directory, 'uploads'),
       BCRYPT_COST: '4',
       STAFF_SESSION_FILE: join(directory, 'session.json'),
     };

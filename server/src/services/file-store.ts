@@ -1,4 +1,5 @@
-import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { mkdirSync } from 'node:fs';
+import { readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 /** Keys are upload ids, never text from a user. */
@@ -10,11 +11,9 @@ export interface FileStore {
 }
 
 export function createDiskFileStore(directory: string): FileStore {
+  mkdirSync(directory, { recursive: true, mode: 0o700 });
   return {
-    async writeFile(key, content) {
-      await mkdir(directory, { recursive: true, mode: 0o700 });
-      await writeFile(join(directory, key), content, { mode: 0o600, flush: true });
-    },
+    writeFile: (key, content) => writeFile(join(directory, key), content, { mode: 0o600, flush: true }),
     readFile: (key) => readFile(join(directory, key)),
     deleteFile: (key) => rm(join(directory, key), { force: true }),
   };
