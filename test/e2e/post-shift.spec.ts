@@ -68,6 +68,31 @@ test('the form keeps what was typed when the server refuses it', async ({ office
   await expect(getField(page, 'Notes')).toHaveValue('Use the side door.');
 });
 
+test('a start time that has passed today gets a warning', async ({ office, openApp }) => {
+  const page = await openApp(office, '/post');
+  await getDateCheckbox(page, 'Monday, March 1').click();
+  await expect(getScreen(page)).not.toContainText('start time has passed');
+
+  await fillAndBlur(page, 'Start', '4am');
+
+  await expect(getScreen(page)).toContainText('start time has passed');
+});
+
+test('the form starts at the branch that was selected before a restart', async ({ office, openApp }) => {
+  await office.call(officesApi.addBranch, { name: 'Oak Branch', address: AUSTIN_ADDRESS });
+  const page = await openApp(office);
+  await getButton(page, 'Branch: All branches').click();
+  await page.getByRole('radio', { name: 'Oak Branch' }).click();
+  // Cache writes are throttled.
+  await expect
+    .poll(async () => JSON.stringify(await page.context().storageState({ indexedDB: true })))
+    .toContain('selected-branch-id');
+
+  await page.goto('/post');
+
+  await expect(getButton(page, 'Branch: Oak Branch')).toBeVisible();
+});
+
 test("switching the role prefills that role's last posting, except in edited fields", async ({ office, openApp }) => {
   await postShift(office, NEXT_MONDAY, { role: 'assistant', rateCents: 27_00, endTime: '15:00' });
   const page = await openApp(office, '/post');

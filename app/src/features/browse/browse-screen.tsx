@@ -12,7 +12,8 @@ import { ListScreen } from '../../ui/screen';
 import { useIsSplit } from '../../ui/theme';
 import { TouchableCard } from '../../ui/touchable';
 import { BellButton } from '../notifications/bell-button';
-import { BranchSwitcher, useSelectedBranch } from '../offices/branch-switcher';
+import { BranchSwitcher } from '../offices/branch-switcher';
+import { useSelectedBranch } from '../offices/use-selected-branch';
 import { ProviderIdentity } from '../provider-cards/provider-identity';
 import { ProviderPane } from './provider-screen';
 import { SearchFilters, type Filters } from './search-filters';
@@ -69,13 +70,14 @@ function ProviderSearch({ branchId }: { branchId: string }): ReactNode {
 }
 
 export function BrowseScreen(): ReactNode {
+  const isSplit = useIsSplit();
   const { office, branch = office?.branches[0] } = useSelectedBranch();
   return (
     <ListScreen
       isRoot
       title="Browse"
-      subtitle="Nearest first"
-      width={useIsSplit() ? 'full' : 'readable'}
+      subtitle={isSplit ? 'Verified professionals, nearest first' : 'Nearest first'}
+      width={isSplit ? 'full' : 'readable'}
       headerActions={
         <Row style={{ maxWidth: '62%' }}>
           <BranchSwitcher />

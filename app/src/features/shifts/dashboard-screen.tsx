@@ -9,7 +9,8 @@ import { Row } from '../../ui/layout';
 import { ListScreen } from '../../ui/screen';
 import { useIsSplit, useIsWide } from '../../ui/theme';
 import { BellButton } from '../notifications/bell-button';
-import { BranchSwitcher, useSelectedBranch } from '../offices/branch-switcher';
+import { BranchSwitcher } from '../offices/branch-switcher';
+import { useSelectedBranch } from '../offices/use-selected-branch';
 import { DashboardLists } from './dashboard-lists';
 
 function buildGreeting(office: Office | undefined, branch: Branch | undefined): string {

@@ -1,5 +1,5 @@
 import { officesApi, type Branch } from '@dental-shifts/domain/offices/api';
-import { shiftsApi } from '@dental-shifts/domain/shifts/api';
+import { shiftsApi, type OfficeShift } from '@dental-shifts/domain/shifts/api';
 import { useState, type ReactNode } from 'react';
 import { useAppNavigation, type ScreenProps } from '../../core/navigation';
 import { useApiQuery } from '../../core/queries';
@@ -8,7 +8,8 @@ import { useCommand } from '../../core/use-command';
 import { DatesField } from '../../ui/form/choice-fields';
 import { LoadedScreen } from '../../ui/form/form-screen';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
-import { selectBranch, useSelectedBranch } from '../offices/branch-switcher';
+import { useSelectedBranch } from '../offices/use-selected-branch';
+import { PastStartWarning } from './past-start-warning';
 import { PostingForm } from './posting-form';
 import { createPostingSchema, getDefaultPostingText, toPostingText, type PostingValues } from './posting-values';
 import { RepeatDatesButton } from './repeat-dates-button';
@@ -24,7 +25,7 @@ interface PostFormProps {
 
 function PostForm({ branches, initialValues, isCopy = false }: PostFormProps): ReactNode {
   const navigation = useAppNavigation();
-  const { branch: shownBranch } = useSelectedBranch();
+  const { branch: shownBranch, selectBranch } = useSelectedBranch();
   const post = useCommand(shiftsApi.postShifts, {
     onSuccess({ shiftIds }, { branchId }) {
       showToast(shiftIds.length === 1 ? 'Shift posted' : `${shiftIds.length} shifts posted`);
@@ -41,6 +42,7 @@ function PostForm({ branches, initialValues, isCopy = false }: PostFormProps): R
       submitLabel={dates.length > 1 ? `Post ${dates.length} shifts` : 'Post shift'}
       form={form}
       branches={branches}
+      notice={<PastStartWarning branches={branches} values={form.values} />}
       renderDates={(today) => (
         <>
           <DatesField form={form} name="dates" label="Date or dates" today={today} />
@@ -55,8 +57,13 @@ function PostForm({ branches, initialValues, isCopy = false }: PostFormProps): R
   );
 }
 
-function PostFromLastShift({ branches, branch }: { branches: Branch[]; branch: Branch }): ReactNode {
-  const [branchId] = useState(branch.id);
+interface BranchChoice {
+  branches: Branch[];
+  defaultBranch: Branch;
+}
+
+function PostFromLastShift({ branches, defaultBranch }: BranchChoice): ReactNode {
+  const [branchId] = useState(defaultBranch.id);
   return (
     <LoadedScreen title={TITLE} query={useApiQuery(shiftsApi.listLastPostings, { branchId })}>
       {(lastPostings) => (
@@ -66,24 +73,20 @@ function PostFromLastShift({ branches, branch }: { branches: Branch[]; branch: B
   );
 }
 
-/** A shift that is no longer open keeps its date if that is still ahead, because the office needs a replacement. */
-function PostFromCopy({
-  branches,
-  branch,
-  shiftId,
-}: {
-  branches: Branch[];
-  branch: Branch;
-  shiftId: string;
-}): ReactNode {
+/** A copy keeps the date when it replaces the shift: one that was called off, or today's after a no-show. */
+function shouldKeepDate({ status, localDate }: OfficeShift, today: string): boolean {
+  if (status === 'filled') return localDate === today;
+  return (status === 'cancelled' || status === 'deleted') && localDate >= today;
+}
+
+function PostFromCopy({ branches, defaultBranch, shiftId }: BranchChoice & { shiftId: string }): ReactNode {
   return (
     <LoadedScreen title={TITLE} query={useApiQuery(shiftsApi.getOfficeShift, { shiftId })}>
-      {({ posting, branchId, localDate, status }) => {
-        const { id, today } = branches.find((candidate) => candidate.id === branchId) ?? branch;
-        const dates = localDate >= today && ['filled', 'cancelled', 'deleted'].includes(status) ? [localDate] : [];
-        return (
-          <PostForm branches={branches} initialValues={{ ...toPostingText(posting), branchId: id, dates }} isCopy />
-        );
+      {(shift) => {
+        const { id: branchId, today } = branches.find(({ id }) => id === shift.branchId) ?? defaultBranch;
+        const dates = shouldKeepDate(shift, today) ? [shift.localDate] : [];
+        const initialValues = { ...toPostingText(shift.posting), branchId, dates };
+        return <PostForm branches={branches} initialValues={initialValues} isCopy />;
       }}
     </LoadedScreen>
   );
@@ -95,12 +98,12 @@ export function PostShiftScreen({ route }: ScreenProps<'PostShift'>): ReactNode 
   return (
     <LoadedScreen title={TITLE} query={useApiQuery(officesApi.getOffice, {})} acceptsCachedData>
       {({ branches }) => {
-        const branch = selectedBranch ?? branches[0];
-        if (!branch) return null;
+        const defaultBranch = selectedBranch ?? branches[0];
+        if (!defaultBranch) return null;
         return shiftId ? (
-          <PostFromCopy branches={branches} branch={branch} shiftId={shiftId} />
+          <PostFromCopy branches={branches} defaultBranch={defaultBranch} shiftId={shiftId} />
         ) : (
-          <PostFromLastShift branches={branches} branch={branch} />
+          <PostFromLastShift branches={branches} defaultBranch={defaultBranch} />
         );
       }}
     </LoadedScreen>
