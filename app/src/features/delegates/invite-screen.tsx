@@ -36,7 +36,7 @@ export function InviteScreen({ route }: ScreenProps<'Invite'>): ReactNode {
         {({ email, officeName, address }) => (
           <>
             <AuthHeading title={`Join ${officeName}`}>
-              As a delegate you can post shifts, confirm applicants and send messages.
+              As a delegate you can post shifts, confirm applicants and send messages. Choose a password to begin.
             </AuthHeading>
             <ListCard>
               <ListRow icon="mail" label={email} detail="Your sign-in" />

@@ -1,3 +1,4 @@
+import { formatDate } from '@dental-shifts/domain/local-date';
 import type { Conversation } from '@dental-shifts/domain/messaging/api';
 import { formatRate } from '@dental-shifts/domain/money';
 import { ROLE_LABELS } from '@dental-shifts/domain/roles';
@@ -26,8 +27,11 @@ export function ConversationShiftCard({
             <Text isStrong>{formatShiftHours(shift)}</Text>
             <ShiftStatusBadge shift={shift} isParty={isBooked} />
           </Row>
+          <Hint numberOfLines={1}>
+            {ROLE_LABELS[shift.role]} · {formatDate(shift.localDate, 'short')} · {shift.branchName}
+          </Hint>
           <Hint>
-            {ROLE_LABELS[shift.role]} · {formatRate(shift.terms.rateCents)} · {formatDayTotal(shift.terms)}
+            {formatRate(shift.terms.rateCents)} · {formatDayTotal(shift.terms)}
           </Hint>
         </Stack>
       </Row>

@@ -45,6 +45,7 @@ function BlockStep({ counterpartId, onDone }: StepProps): ReactNode {
   return (
     <>
       <Text>You will no longer see or hear from each other. A booking that you already have stays in place.</Text>
+      <Button label="Don't block" onPress={onDone} />
       <Button variant="danger" label="Yes, block" command={block} onPress={() => block.run({ counterpartId })} />
     </>
   );

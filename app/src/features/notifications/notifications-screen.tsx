@@ -40,10 +40,12 @@ function NotificationCard({ notification, onPress }: { notification: Notificatio
       <Row gap={12} align="flex-start">
         <IconCircle icon={ICONS_BY_TYPE[type] ?? 'bell'} />
         <Stack gap={4} isFlexible>
-          <Text isStrong={!isRead}>{title}</Text>
+          <Row align="flex-start" isSpread>
+            <Text isStrong={!isRead}>{title}</Text>
+            {!isRead && <Badge tone="accent" label="New" />}
+          </Row>
           <Hint>{body}</Hint>
           <Row isWrapping>
-            {!isRead && <Badge tone="accent" label="New" />}
             {branchName ? <Badge icon="building" label={branchName} /> : null}
             <Hint variant="caption">{formatInstant(createdAt)}</Hint>
           </Row>
