@@ -5,15 +5,18 @@ import { ROLE_LABELS } from '@dental-shifts/domain/roles';
 import type { OfficeShift } from '@dental-shifts/domain/shifts/api';
 import { formatDayTotal } from '@dental-shifts/domain/shifts/terms';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Badge } from '../../ui/badge';
 import { Row, Stack } from '../../ui/layout';
 import { CheckMark } from '../../ui/list-row';
 import { Hint, Text } from '../../ui/text';
-import { useIsWide } from '../../ui/theme';
 import { TouchableCard } from '../../ui/touchable';
 import { DateTile } from '../shift-cards/date-tile';
 import { formatShiftHours } from '../shift-cards/format-shift-hours';
 import { LaterDatesBadge, ShiftStatusBadge } from '../shift-cards/shift-badges';
+
+/** In a narrower window, badges beside the text would wrap the hours. */
+const BADGE_COLUMN_MIN_WIDTH = 1220;
 
 function ApplicantCountBadge({ shift: { applicantCount, pingCount } }: { shift: OfficeShift }): ReactNode {
   if (applicantCount > 0) return <Badge tone="accent" label={formatCount(applicantCount, 'applicant')} />;
@@ -30,10 +33,11 @@ interface OfficeShiftCardProps {
 }
 
 export function OfficeShiftCard({ shift, showsBranch, isChecked, ...card }: OfficeShiftCardProps): ReactNode {
-  const isWide = useIsWide();
+  const hasBadgeColumn = useWindowDimensions().width >= BADGE_COLUMN_MIN_WIDTH;
   const badges = (
     <>
-      <ShiftStatusBadge shift={shift} />
+      {/* A filled shift may be on hold after a reported problem, where "Confirmed" would mislead. */}
+      {shift.status !== 'filled' && <ShiftStatusBadge shift={shift} />}
       {shift.status === 'open' && <ApplicantCountBadge shift={shift} />}
       {shift.needsRating && <Badge tone="warning" icon="star" label="Not rated yet" />}
       {shift.seriesId !== null && shift.laterDateCount === 0 && <Badge icon="repeat" label="Series" />}
@@ -42,7 +46,7 @@ export function OfficeShiftCard({ shift, showsBranch, isChecked, ...card }: Offi
   );
   return (
     <TouchableCard {...card} role={isChecked === undefined ? 'button' : 'checkbox'} aria-checked={isChecked}>
-      <Row gap={12} align={isWide ? 'center' : 'flex-start'}>
+      <Row gap={12} align={hasBadgeColumn ? 'center' : 'flex-start'}>
         <DateTile shift={shift} />
         <Stack gap={0} isFlexible>
           <Text variant="subheading">
@@ -60,13 +64,13 @@ export function OfficeShiftCard({ shift, showsBranch, isChecked, ...card }: Offi
           <Hint>
             {formatRate(shift.terms.rateCents)} · {formatDayTotal(shift.terms)}
           </Hint>
-          {!isWide && (
+          {!hasBadgeColumn && (
             <Row gap={4} isWrapping style={{ marginTop: 8 }}>
               {badges}
             </Row>
           )}
         </Stack>
-        {isWide && (
+        {hasBadgeColumn && (
           <Stack gap={4} align="flex-end">
             {badges}
           </Stack>
