@@ -114,6 +114,8 @@ test('suggestions leave out whoever cannot work, and five are pinged in two taps
 
   await expect(getToast(page)).toHaveText('Pinged 5 professionals');
   expect(await input.readCounts()).toEqual({ tapCount: 2, textInputCount: 0 });
+  await getButton(page, 'Back').click();
+  await expect(getScreen(page)).toContainText('5 pinged and yet to answer');
   await page.goto('/pings');
   await expect(page.getByRole('group')).toHaveText(freeNames.map(() => /Free [A-E].*Waiting/));
 });

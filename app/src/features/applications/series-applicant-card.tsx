@@ -5,8 +5,8 @@ import { formatDayTotal, formatOffer, pickOffer } from '@dental-shifts/domain/sh
 import type { ReactNode } from 'react';
 import { useCommand } from '../../core/use-command';
 import { Button } from '../../ui/button';
-import { Card, Row } from '../../ui/layout';
-import { Text } from '../../ui/text';
+import { Card, Row, Stack } from '../../ui/layout';
+import { Hint, Text } from '../../ui/text';
 import { useDisclosure } from '../../ui/use-disclosure';
 import { ProviderLink } from '../provider-cards/provider-identity';
 import type { ChecklistDate } from '../shift-cards/date-checklist';
@@ -53,9 +53,12 @@ export function SeriesApplicantCard({
     <Card role="group" aria-label={provider.fullName}>
       <ProviderLink provider={provider} branchId={branchId} />
       <Row isSpread>
-        <Text variant="small" isStrong>
-          Covers {applications.length} of {formatCount(openCount, 'date')}
-        </Text>
+        <Stack gap={0} isFlexible>
+          <Text variant="small" isStrong>
+            Covers {applications.length} of {formatCount(openCount, 'date')}
+          </Text>
+          <Hint>{counterCount > 0 ? `Counter for ${formatCount(counterCount, 'date')}` : 'At the posted terms'}</Hint>
+        </Stack>
         <Button isCompact label="Review dates" onPress={sheet.open} />
       </Row>
       {sheet.isOpen && (

@@ -4,25 +4,30 @@ import type { ReactNode } from 'react';
 import type { ScreenProps } from '../../core/navigation';
 import { useApiQuery } from '../../core/queries';
 import { QueryView } from '../../ui/query-view';
-import { Screen, ScrollArea } from '../../ui/screen';
+import { Screen } from '../../ui/screen';
 import { useIsSplit } from '../../ui/theme';
 import { ModerationMenu } from '../moderation/moderation-menu';
 import { PingableShifts } from '../pings/pingable-shifts';
-import { Columns, DetailPane } from '../shifts/split-layout';
+import { Columns, DetailPane, ScrollColumn } from '../shifts/split-layout';
 import { ProfileCard } from './profile-card';
 
 export function ProviderScreen({ route }: ScreenProps<'Provider'>): ReactNode {
   const { providerId, branchId } = route.params;
+  const isSplit = useIsSplit();
   const query = useApiQuery(browseApi.getProvider, { providerId, branchId });
   return (
     <Screen
       title="Professional"
-      width={useIsSplit() ? 'full' : 'readable'}
+      width={isSplit ? 'full' : 'readable'}
       headerActions={query.data && <ModerationMenu counterpartId={providerId} name={query.data.fullName} />}
     >
       <QueryView query={query} skeletonCount={2}>
         {(provider) => (
-          <Columns left={<ProfileCard provider={provider} />} right={<PingableShifts provider={provider} />} />
+          <Columns
+            isSplit={isSplit}
+            left={<ProfileCard provider={provider} />}
+            right={<PingableShifts provider={provider} />}
+          />
         )}
       </QueryView>
     </Screen>
@@ -36,10 +41,10 @@ export function ProviderPane({ provider }: { provider: ProviderSummary }): React
       title="Profile"
       headerActions={<ModerationMenu counterpartId={provider.id} name={provider.fullName} />}
     >
-      <ScrollArea>
+      <ScrollColumn>
         <ProfileCard provider={provider} />
         <PingableShifts provider={provider} />
-      </ScrollArea>
+      </ScrollColumn>
     </DetailPane>
   );
 }

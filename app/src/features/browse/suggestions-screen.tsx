@@ -1,5 +1,6 @@
 import { browseApi, type Suggestion } from '@dental-shifts/domain/browse/api';
 import { formatCount } from '@dental-shifts/domain/plural';
+import { shiftsApi } from '@dental-shifts/domain/shifts/api';
 import { useState, type ReactNode } from 'react';
 import type { ScreenProps } from '../../core/navigation';
 import { useApiQuery } from '../../core/queries';
@@ -11,9 +12,11 @@ import { Card, Row, Stack } from '../../ui/layout';
 import { CheckMark } from '../../ui/list-row';
 import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
+import { Hint } from '../../ui/text';
 import { TouchableCard } from '../../ui/touchable';
 import { useSendPings } from '../pings/use-send-pings';
 import { ProviderIdentity } from '../provider-cards/provider-identity';
+import { formatShiftDateAndHours } from '../shift-cards/format-shift-hours';
 
 const PRESELECTED_COUNT = 5;
 
@@ -46,6 +49,7 @@ function SuggestionCard({ suggestion, isChecked, onToggle }: SuggestionCardProps
 
 export function SuggestionsScreen({ route }: ScreenProps<'Suggestions'>): ReactNode {
   const { shiftId } = route.params;
+  const shift = useApiQuery(shiftsApi.getOfficeShift, { shiftId }).data;
   const query = useApiQuery(browseApi.suggestProviders, { shiftId });
   const [chosenIds, setChosenIds] = useState<string[] | null>(null);
   const pings = useSendPings(() => setChosenIds([]));
@@ -61,7 +65,8 @@ export function SuggestionsScreen({ route }: ScreenProps<'Suggestions'>): ReactN
     />
   );
   return (
-    <Screen title="Who can work this shift" subtitle="Licensed, free and close enough. Best first." footer={footer}>
+    <Screen title="Who can work this shift" subtitle={shift && formatShiftDateAndHours(shift)} footer={footer}>
+      {Boolean(query.data?.length) && <Hint>Licensed, free and close enough. Best first.</Hint>}
       <QueryView query={query}>
         {(suggestions) =>
           suggestions.map((suggestion) => {

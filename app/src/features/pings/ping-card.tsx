@@ -22,7 +22,7 @@ export function PingCard({ ping }: { ping: Ping }): ReactNode {
   const needsReview = ping.status === 'applied' && shift.status === 'open';
   return (
     <Card role="group" aria-label={providerName} style={isSplit && styles.row}>
-      <Row gap={12} isFlexible={isSplit}>
+      <Row gap={12} align="flex-start" isFlexible={isSplit}>
         <DateTile shift={shift} />
         <Stack gap={0} isFlexible>
           <Text variant="subheading">

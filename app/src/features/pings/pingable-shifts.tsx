@@ -2,7 +2,7 @@ import { formatDate } from '@dental-shifts/domain/local-date';
 import { pingsApi, type Ping } from '@dental-shifts/domain/pings/api';
 import type { ProviderSummary } from '@dental-shifts/domain/providers/provider-summary';
 import { shiftsApi, type OfficeShift } from '@dental-shifts/domain/shifts/api';
-import { formatOffer } from '@dental-shifts/domain/shifts/terms';
+import { formatDayTotal, formatOffer } from '@dental-shifts/domain/shifts/terms';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAppNavigation } from '../../core/navigation';
@@ -40,7 +40,11 @@ function ShiftRow({ shift, providerId, sentPing }: ShiftRowProps): ReactNode {
   );
   return (
     <View role="group" aria-label={label}>
-      <ListRow label={label} detail={`${formatOffer(shift.terms)} · ${shift.branchName}`} accessory={accessory} />
+      <ListRow
+        label={label}
+        detail={`${formatOffer(shift.terms)}\n${formatDayTotal(shift.terms)} · ${shift.branchName}`}
+        accessory={accessory}
+      />
     </View>
   );
 }

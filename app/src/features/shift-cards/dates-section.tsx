@@ -1,11 +1,10 @@
 import { formatDate } from '@dental-shifts/domain/local-date';
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../core/navigation';
-import { Button, type ButtonProps } from '../../ui/button';
-import { Row } from '../../ui/layout';
+import type { ButtonProps } from '../../ui/button';
 import { ListCard, ListRow } from '../../ui/list-row';
-import { SectionTitle } from '../../ui/text';
 import type { ChecklistDate } from './date-checklist';
+import { SectionHeader } from './section-header';
 
 interface DatesSectionProps {
   title: string;
@@ -21,10 +20,7 @@ export function DatesSection({ title, action, dates, children }: DatesSectionPro
   const navigation = useAppNavigation();
   return (
     <>
-      <Row align="baseline" isSpread style={{ marginBottom: -8 }}>
-        <SectionTitle>{title}</SectionTitle>
-        <Button variant="link" isCompact {...action} />
-      </Row>
+      <SectionHeader title={title} action={action} />
       {children}
       <ListCard>
         {dates.map(({ shiftId, localDate, detail }) => (

@@ -1,4 +1,4 @@
-import { formatDate } from '@dental-shifts/domain/local-date';
+import { officesApi } from '@dental-shifts/domain/offices/api';
 import { ROLE_LABELS } from '@dental-shifts/domain/roles';
 import { shiftsApi, type OfficeShiftDetail } from '@dental-shifts/domain/shifts/api';
 import type { ReactNode } from 'react';
@@ -6,13 +6,13 @@ import type { ScreenProps } from '../../core/navigation';
 import { useApiQuery } from '../../core/queries';
 import { Row, Stack } from '../../ui/layout';
 import { QueryView } from '../../ui/query-view';
-import { ListScreen, ScrollArea, type FrameProps } from '../../ui/screen';
-import { useIsSplit } from '../../ui/theme';
-import { formatShiftHours } from '../shift-cards/format-shift-hours';
+import { ListScreen, type FrameProps } from '../../ui/screen';
+import { useIsSplit, useIsWide } from '../../ui/theme';
+import { formatShiftDateAndHours } from '../shift-cards/format-shift-hours';
 import { EditShiftButton } from './edit-shift-button';
 import { OfficeShiftDetails } from './office-shift-details';
 import { ShiftStaffing } from './shift-staffing';
-import { DetailPane } from './split-layout';
+import { DetailPane, ScrollColumn } from './split-layout';
 
 function renderOneColumn(shift: OfficeShiftDetail): ReactNode {
   return <ShiftStaffing shift={shift} footer={<OfficeShiftDetails shift={shift} />} />;
@@ -25,19 +25,22 @@ function renderTwoColumns(shift: OfficeShiftDetail): ReactNode {
         <ShiftStaffing shift={shift} />
       </Stack>
       <Stack isFlexible>
-        <ScrollArea>
+        <ScrollColumn>
           <OfficeShiftDetails shift={shift} />
-        </ScrollArea>
+        </ScrollColumn>
       </Stack>
     </Row>
   );
 }
 
-function getHeader(shift: OfficeShiftDetail | undefined): Pick<FrameProps, 'title' | 'subtitle' | 'headerActions'> {
+function useHeader(shift: OfficeShiftDetail | undefined): Pick<FrameProps, 'title' | 'subtitle' | 'headerActions'> {
+  const separator = useIsWide() ? ' · ' : '\n';
+  const branchCount = useApiQuery(officesApi.getOffice, {}).data?.branches.length ?? 1;
   if (!shift) return { title: 'Shift' };
+  const dateAndHours = formatShiftDateAndHours(shift);
   return {
     title: `${ROLE_LABELS[shift.role]} ${shift.status === 'open' ? 'applicants' : 'shift'}`,
-    subtitle: `${formatDate(shift.localDate, 'medium')} · ${formatShiftHours(shift)}`,
+    subtitle: branchCount > 1 ? dateAndHours + separator + shift.branchName : dateAndHours,
     headerActions: <EditShiftButton shift={shift} />,
   };
 }
@@ -46,7 +49,7 @@ export function OfficeShiftScreen({ route }: ScreenProps<'Shift'>): ReactNode {
   const isSplit = useIsSplit();
   const query = useApiQuery(shiftsApi.getOfficeShift, { shiftId: route.params.shiftId });
   return (
-    <ListScreen {...getHeader(query.data)} width={isSplit ? 'full' : 'readable'}>
+    <ListScreen {...useHeader(query.data)} width={isSplit ? 'full' : 'readable'}>
       <QueryView query={query}>{isSplit ? renderTwoColumns : renderOneColumn}</QueryView>
     </ListScreen>
   );
@@ -55,7 +58,7 @@ export function OfficeShiftScreen({ route }: ScreenProps<'Shift'>): ReactNode {
 export function OfficeShiftPane({ shiftId }: { shiftId: string }): ReactNode {
   const query = useApiQuery(shiftsApi.getOfficeShift, { shiftId });
   return (
-    <DetailPane label="Selected shift" {...getHeader(query.data)}>
+    <DetailPane label="Selected shift" {...useHeader(query.data)}>
       <QueryView query={query}>{renderOneColumn}</QueryView>
     </DetailPane>
   );

@@ -82,7 +82,7 @@ export function PostingForm({ title, submitLabel, form, branches, notice, render
         </>
       }
     >
-      <Columns left={branchRoleAndDates} right={<TermsFields form={form} />} />
+      <Columns isSplit={isSplit} left={branchRoleAndDates} right={<TermsFields form={form} />} />
       <DiscardGuard isActive={form.hasUnsavedChanges} />
     </Screen>
   );

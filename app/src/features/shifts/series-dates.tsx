@@ -1,8 +1,10 @@
 import { bookingsApi } from '@dental-shifts/domain/bookings/api';
 import { formatCount } from '@dental-shifts/domain/plural';
 import type { OfficeShift } from '@dental-shifts/domain/shifts/api';
+import { formatDayTotal, formatOffer } from '@dental-shifts/domain/shifts/terms';
 import type { ReactNode } from 'react';
 import { useCommand } from '../../core/use-command';
+import { Text } from '../../ui/text';
 import { useDisclosure } from '../../ui/use-disclosure';
 import type { ChecklistDate } from '../shift-cards/date-checklist';
 import { DateSelectionSheet } from '../shift-cards/date-selection-sheet';
@@ -12,9 +14,15 @@ import { LATE_CANCELLATION_MESSAGE } from './cancel-shift-button';
 
 type SeriesDate = ChecklistDate & { shiftVersion: number };
 
-function toSeriesDate({ id, version, localDate, bookedProviderName, applicantCount }: OfficeShift): SeriesDate {
+function formatTerms({ terms }: OfficeShift): string {
+  return `${formatOffer(terms)} · ${formatDayTotal(terms)}`;
+}
+
+function toSeriesDate(shift: OfficeShift, showsTerms: boolean): SeriesDate {
+  const { id, version, localDate, bookedProviderName, applicantCount } = shift;
   const interest = applicantCount > 0 ? formatCount(applicantCount, 'applicant') : 'no applicants yet';
-  const detail = bookedProviderName ? `Booked: ${bookedProviderName}` : `Open · ${interest}`;
+  const status = bookedProviderName ? `Booked: ${bookedProviderName}` : `Open · ${interest}`;
+  const detail = showsTerms ? `${status}\n${formatTerms(shift)}` : status;
   return { shiftId: id, shiftVersion: version, localDate, detail, isSelectable: true };
 }
 
@@ -23,7 +31,8 @@ export function SeriesDates({ shifts }: { shifts: OfficeShift[] }): ReactNode {
   const sheet = useDisclosure();
   const [reportCard, reportBatch] = useBatchReport();
   const cancellation = useCommand(bookingsApi.cancelShifts, { onSuccess: sheet.close });
-  const dates = shifts.map(toSeriesDate);
+  const distinctTerms = [...new Set(shifts.map(formatTerms))];
+  const dates = shifts.map((shift) => toSeriesDate(shift, distinctTerms.length > 1));
   return (
     <DatesSection
       title="All dates"
@@ -31,6 +40,7 @@ export function SeriesDates({ shifts }: { shifts: OfficeShift[] }): ReactNode {
       dates={dates}
     >
       {reportCard}
+      {distinctTerms.length === 1 && <Text variant="small">{distinctTerms[0]}</Text>}
       {sheet.isOpen && (
         <DateSelectionSheet
           title="Cancel dates"

@@ -5,11 +5,11 @@ import type { ReactNode } from 'react';
 import { usePagedQuery } from '../../core/queries';
 import { Notice } from '../../ui/notice';
 import { PagedList } from '../../ui/paged-list';
-import { ScrollArea } from '../../ui/screen';
 import { ApplicantCard } from '../applications/applicant-card';
 import { SeriesLink } from '../shift-cards/series-link';
 import { BookingCards } from './booking-cards';
 import { PostAgainButton } from './post-again-button';
+import { ScrollColumn } from './split-layout';
 import { SuggestionsLink } from './suggestions-link';
 
 interface ShiftStaffingProps {
@@ -29,7 +29,7 @@ function ApplicantList({ shift, footer }: ShiftStaffingProps): ReactNode {
         empty={{ icon: 'people', title: 'Waiting for applicants', message: 'They appear here the moment they apply.' }}
         footer={
           <>
-            <SuggestionsLink shiftId={shift.id} />
+            <SuggestionsLink shift={shift} label="Who can work this shift" />
             {footer}
           </>
         }
@@ -43,7 +43,7 @@ export function ShiftStaffing({ shift, footer }: ShiftStaffingProps): ReactNode 
   const { status, booking } = shift;
   if (status === 'open') return <ApplicantList shift={shift} footer={footer} />;
   return (
-    <ScrollArea>
+    <ScrollColumn>
       {booking ? (
         <BookingCards shift={shift} booking={booking} />
       ) : (
@@ -53,6 +53,6 @@ export function ShiftStaffing({ shift, footer }: ShiftStaffingProps): ReactNode 
       )}
       <SeriesLink seriesId={shift.seriesId} detail="This shift is part of a series" />
       {footer}
-    </ScrollArea>
+    </ScrollColumn>
   );
 }

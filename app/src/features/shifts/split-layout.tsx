@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Row, Stack } from '../../ui/layout';
-import type { FrameProps } from '../../ui/screen';
+import { ScrollArea, type FrameProps } from '../../ui/screen';
 import { Heading, Hint } from '../../ui/text';
-import { MIN_TOUCH_SIZE, useIsSplit } from '../../ui/theme';
+import { MIN_TOUCH_SIZE } from '../../ui/theme';
 
 interface DetailPaneProps extends Pick<FrameProps, 'title' | 'subtitle' | 'headerActions' | 'children'> {
   /** The region's accessible name. */
@@ -25,9 +25,13 @@ export function DetailPane({ label, title, subtitle, headerActions, children }: 
   );
 }
 
-/** Side by side where two columns fit, and otherwise `left` above `right`. */
-export function Columns({ left, right }: { left: ReactNode; right: ReactNode }): ReactNode {
-  const isSplit = useIsSplit();
+/** A scrolling column whose first card lines up with that of a list beside it. */
+export function ScrollColumn({ children }: { children: ReactNode }): ReactNode {
+  return <ScrollArea style={{ paddingTop: 0 }}>{children}</ScrollArea>;
+}
+
+/** Side by side when `isSplit`, and otherwise `left` above `right`. */
+export function Columns({ isSplit, left, right }: { isSplit: boolean; left: ReactNode; right: ReactNode }): ReactNode {
   return (
     <Stack gap={isSplit ? 24 : 12} style={isSplit && { flexDirection: 'row' }}>
       <Stack isFlexible={isSplit}>{left}</Stack>
