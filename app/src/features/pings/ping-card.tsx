@@ -31,9 +31,8 @@ export function PingCard({ ping }: { ping: Ping }): ReactNode {
           </Text>
           <Hint>
             {formatDate(shift.localDate, 'short')} · {formatShiftHours(shift)}
-            {isSplit ? ' · ' : '\n'}
-            {shift.branchName}
           </Hint>
+          <Hint>{shift.branchName}</Hint>
         </Stack>
       </Row>
       <Row isWrapping style={isSplit && styles.answerColumn}>
