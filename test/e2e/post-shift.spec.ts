@@ -68,6 +68,16 @@ test('the form keeps what was typed when the server refuses it', async ({ office
   await expect(getField(page, 'Notes')).toHaveValue('Use the side door.');
 });
 
+test('Return on a touch keyboard formats the rate and does not submit', async ({ office, openApp }) => {
+  const page = await openApp(office, '/post', { hasTouch: true, isMobile: true });
+  await getField(page, 'Hourly rate').fill('55');
+
+  await getField(page, 'Hourly rate').press('Enter');
+
+  await expect(getField(page, 'Hourly rate')).toHaveValue('$55');
+  await expect(getScreen(page)).not.toContainText('Pick a date.');
+});
+
 test('a start time that has passed today gets a warning', async ({ office, openApp }) => {
   const page = await openApp(office, '/post');
   await getDateCheckbox(page, 'Monday, March 1').click();
