@@ -1,6 +1,7 @@
 import { accountsApi } from '@dental-shifts/domain/accounts/api';
 import { checkInsApi } from '@dental-shifts/domain/check-ins/api';
 import { DAY_MS } from '@dental-shifts/domain/duration';
+import { licensesApi } from '@dental-shifts/domain/licenses/api';
 import { expect } from '@playwright/test';
 import { SAMPLE_PASSWORD } from '../../dev/fixtures/accounts';
 import { bookShift, postShift } from '../../dev/fixtures/shifts';
@@ -24,16 +25,36 @@ test('the check-in opens by itself after 30 days, and staff get the entry', asyn
   expect(await provider.call(checkInsApi.getCheckInStatus, {})).toEqual({ isDue: false });
 });
 
-test('a renewed license goes to review while the verified one stays', async ({ provider, openApp }) => {
-  const page = await openApp(provider, '/profile/licenses');
+test('a license renewed from its expiry notice goes to review while the verified one stays', async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp(await server.createProvider({ license: { expiresOn: NEXT_MONDAY } }));
+  await expect(getScreen(page)).toContainText('Your Texas license expires on March 8.');
 
   await getButton(page, 'Renew').click();
   await getField(page, 'Expiry date').fill('3/31/2030');
   await attachFiles(page, 'Add a photo or PDF', [await createImageFile('renewal.png')]);
   await getButton(page, 'Send for review').click();
+  await page.getByRole('tab', { name: 'Profile' }).click();
 
-  await expect(getScreen(page)).toContainText('In review');
-  await expect(getScreen(page)).toContainText('Verified');
+  await expect(getScreen(page)).toContainText('Texas · In review');
+  await expect(getScreen(page)).toContainText('Texas · Expires March 8, 2027');
+});
+
+test('resubmitting a rejected license starts from its reason and its values', async ({ server, openApp }) => {
+  const provider = await server.createProvider({
+    isVerified: false,
+    license: { expiresOn: '2030-03-31', identity: { role: 'dentist', fullName: 'Hana Renamed' } },
+  });
+  await server.staff.call(licensesApi.rejectLicense, { licenseId: provider.licenseId, reason: 'The photo is blurry.' });
+  const page = await openApp(provider);
+
+  await getButton(page, 'Resubmit').click();
+
+  await expect(getField(page, 'Expiry date')).toHaveValue('March 31, 2030');
+  await expect(getScreen(page)).toContainText('The photo is blurry.');
+  await expect(getScreen(page)).toContainText(/Hana Renamed\s*Dentist/);
 });
 
 test('a suspension leaves an open app only Support and account deletion', async ({ server, provider, openApp }) => {

@@ -37,7 +37,7 @@ async function signUpProvider(server: TestServer, page: Page) {
   await getField(page, 'Expiry date').fill('3/31/28');
   await attachFiles(page, 'Add a photo or PDF', [await createImageFile('license.png')]);
   await getButton(page, 'Finish').click();
-  await expect(getToast(page)).toHaveText('License sent for review');
+  await expect(getToast(page)).toHaveText('Sent for review');
 }
 
 async function verifyPendingLicense(server: TestServer) {

@@ -9,13 +9,7 @@ import { Card, Row, Stack } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Hint, Text } from '../../ui/text';
 import { FileButton } from '../uploads/file-button';
-import { LICENSE_BADGES, formatExpiry } from './license-text';
-
-const ACTION_LABELS: Partial<Record<License['status'], string>> = {
-  verified: 'Renew',
-  expired: 'Renew',
-  pending: 'Replace',
-};
+import { LICENSE_ACTION_LABELS, LICENSE_BADGES, formatExpiry } from './license-text';
 
 interface LicenseCardProps {
   license: License;
@@ -49,7 +43,7 @@ export function LicenseCard({ license, hasNewerCopy }: LicenseCardProps): ReactN
           <Button
             variant="secondary"
             isCompact
-            label={ACTION_LABELS[status] ?? 'Resubmit'}
+            label={LICENSE_ACTION_LABELS[status]}
             onPress={() => navigation.navigate('License', { state })}
           />
         )}

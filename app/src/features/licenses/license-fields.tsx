@@ -1,12 +1,10 @@
 import type { RequestOf } from '@dental-shifts/domain/endpoint';
 import { MAX_DOCUMENT_FILES, licensesApi } from '@dental-shifts/domain/licenses/api';
-import { ROLE_LABELS } from '@dental-shifts/domain/roles';
 import { allowBlank } from '@dental-shifts/domain/optional-input';
 import { dateInput } from '@dental-shifts/domain/typed-input';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
-import { toOptions } from '../../ui/chip';
-import { ChipsField, SelectField, SwitchField } from '../../ui/form/choice-fields';
+import { SelectField, SwitchField } from '../../ui/form/choice-fields';
 import { TextField } from '../../ui/form/text-field';
 import { DateField } from '../../ui/form/typed-fields';
 import type { Form } from '../../ui/form/use-schema-form';
@@ -33,22 +31,6 @@ export function createLicenseSchema(values: LicenseValues): z.ZodType<RequestOf<
   return z.preprocess(
     () => ({ ...values, identity: values, licenseNumber: isUnlicensed(values) ? null : values.licenseNumber }),
     licensesApi.submitLicense.input.extend({ expiresOn: isUnlicensed(values) ? allowBlank(dateInput) : dateInput }),
-  );
-}
-
-export function IdentityFields({ form }: { form: Form<{ role: string; fullName: string }> }): ReactNode {
-  return (
-    <>
-      <ChipsField form={form} name="role" label="Your role" options={toOptions(ROLE_LABELS)} />
-      <TextField
-        form={form}
-        name="fullName"
-        label="Full name"
-        autoComplete="name"
-        autoCapitalize="words"
-        hint="As it appears on your license or ID."
-      />
-    </>
   );
 }
 

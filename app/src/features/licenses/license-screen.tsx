@@ -8,16 +8,25 @@ import { useCommand } from '../../core/use-command';
 import { FormScreen, LoadedScreen } from '../../ui/form/form-screen';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
 import { Notice } from '../../ui/notice';
-import { EMPTY_LICENSE, IdentityFields, LicenseFields, createLicenseSchema } from './license-fields';
+import { Text } from '../../ui/text';
+import { CollapsedIdentityFields, IdentityFields } from './identity-fields';
+import { EMPTY_LICENSE, LicenseFields, createLicenseSchema } from './license-fields';
+import { getCredentialName } from './license-text';
 
-function LicenseForm({
-  route,
-  profile: { role, fullName },
-  licenses,
-}: ScreenProps<'License'> & { profile: ProviderProfile; licenses: License[] }): ReactNode {
+interface LicenseFormProps extends ScreenProps<'License'> {
+  profile: ProviderProfile;
+  licenses: License[];
+}
+
+function LicenseForm({ route, profile, licenses }: LicenseFormProps): ReactNode {
   const navigation = useAppNavigation();
   const { state = '', change } = route.params ?? {};
   const previous = licenses.findLast((license) => license.state === state);
+  // A correction starts from what was submitted. A renewal starts from the profile and needs a new expiry date.
+  const isCorrection = previous?.status === 'pending' || previous?.status === 'rejected';
+  const { role, fullName } = isCorrection ? previous : profile;
+  const expiresOn = isCorrection || change ? previous?.expiresOn : null;
+
   const submission = useCommand(licensesApi.submitLicense, {
     successMessage: 'Sent for review',
     onSuccess: () => navigation.goBack(),
@@ -29,21 +38,25 @@ function LicenseForm({
       fullName,
       state,
       licenseNumber: previous?.licenseNumber ?? '',
-      expiresOn: change && previous?.expiresOn ? formatDate(previous.expiresOn, 'withYear') : '',
+      expiresOn: expiresOn ? formatDate(expiresOn, 'withYear') : '',
       hasNoLicense: previous?.licenseNumber === null,
     },
     schema: createLicenseSchema,
     onSubmit: submission.submit,
   });
-  const title = previous ? 'Update license' : 'Add a license';
+
+  const title = previous ? `Update ${getCredentialName(previous)}` : 'Add a license';
+  const isVerified = licenses.some(({ status }) => status === 'verified');
   return (
     <FormScreen title={change ? 'Change name or role' : title} form={form} submitLabel="Send for review">
-      <Notice>
-        {change
-          ? 'A new name or role takes effect once we have checked it against a license. A new role ends your bookings in the old one.'
-          : 'Any verified license stays in force while we review this one.'}
-      </Notice>
-      {change && <IdentityFields form={form} />}
+      {previous?.reviewReason ? <Notice tone="warning">{previous.reviewReason}</Notice> : null}
+      {isVerified && (
+        <Text color="muted">This takes effect once we have checked it. You can keep working meanwhile.</Text>
+      )}
+      {change ? <IdentityFields form={form} /> : <CollapsedIdentityFields form={form} />}
+      {isVerified && form.values.role !== profile.role && (
+        <Notice tone="warning">A new role ends your bookings in the old one.</Notice>
+      )}
       <LicenseFields form={form} />
     </FormScreen>
   );

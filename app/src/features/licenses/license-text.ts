@@ -12,7 +12,21 @@ export const LICENSE_BADGES: Record<License['status'], BadgeProps> = {
   superseded: { label: 'Replaced' },
 };
 
+/** The button that opens the license form. */
+export const LICENSE_ACTION_LABELS: Record<License['status'], string> = {
+  pending: 'Replace',
+  verified: 'Renew',
+  rejected: 'Resubmit',
+  expired: 'Renew',
+  revoked: 'Resubmit',
+  superseded: 'Resubmit',
+};
+
 export const DOCUMENT_KIND_LABELS = { cpr: 'CPR card', other: 'Other document' };
+
+export function getCredentialName({ licenseNumber }: Pick<License, 'licenseNumber'>): string {
+  return licenseNumber === null ? 'certificate or ID' : 'license';
+}
 
 export function formatExpiry(expiresOn: string | null): string {
   if (!expiresOn) return 'No expiry date';

@@ -17,7 +17,8 @@ import { ListCard } from '../../ui/list-row';
 import { SectionTitle, Text } from '../../ui/text';
 import { AddressFields, EMPTY_ADDRESS, nestAddress } from '../addresses/address-fields';
 import { OnboardingCallRow } from '../calls/onboarding-call-row';
-import { EMPTY_LICENSE, IdentityFields, LicenseFields, createLicenseSchema } from '../licenses/license-fields';
+import { CollapsedIdentityFields, IdentityFields } from '../licenses/identity-fields';
+import { EMPTY_LICENSE, LicenseFields, createLicenseSchema } from '../licenses/license-fields';
 import { BranchFields, EMPTY_BRANCH, toBranchRequest } from '../offices/branch-fields';
 import { SupportLink } from '../support/support-link';
 
@@ -91,7 +92,7 @@ function ProfileStep(): ReactNode {
 }
 
 function LicenseForm({ profile: { role, fullName, address } }: { profile: ProviderProfile }): ReactNode {
-  const submission = useCommand(licensesApi.submitLicense, { successMessage: 'License sent for review' });
+  const submission = useCommand(licensesApi.submitLicense, { successMessage: 'Sent for review' });
   const form = useSchemaForm({
     defaultValues: { ...EMPTY_LICENSE, role, fullName, state: address.state },
     schema: createLicenseSchema,
@@ -100,6 +101,7 @@ function LicenseForm({ profile: { role, fullName, address } }: { profile: Provid
   return (
     <Step title="Your license" subtitle="Step 2 of 2" form={form} submitLabel="Finish">
       <Text color="muted">You can look at shifts while we check it.</Text>
+      <CollapsedIdentityFields form={form} />
       <LicenseFields form={form} />
     </Step>
   );
