@@ -1,5 +1,5 @@
 import { authApi } from '@dental-shifts/domain/auth/api';
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { saveSession } from '../../core/session';
 import { useCommand } from '../../core/use-command';
 import { usePublicSettings } from '../../core/use-public-settings';
@@ -14,6 +14,7 @@ import { SupportLink } from '../support/support-link';
 import { AuthHeading } from './auth-heading';
 import { CodeField, ResendCodeButton } from './code-entry';
 import { NewPasswordField } from './new-password-field';
+import { useResetEmailStore } from './reset-email-store';
 import { usePendingChallenge, type PendingChallenge } from './use-pending-challenge';
 
 const CHANNEL_OPTIONS = toOptions({ email: 'My inbox', sms: 'My mobile number' });
@@ -55,7 +56,7 @@ export function ResetPasswordScreen(): ReactNode {
       saveChallenge({ challengeId, destination: channel === 'sms' ? SMS_DESTINATION : email }),
   });
   const form = useSchemaForm({
-    defaultValues: { email: '', channel: 'email' },
+    defaultValues: { email: useResetEmailStore().email, channel: 'email' },
     schema: authApi.requestPasswordReset.input,
     onSubmit: request.submit,
   });

@@ -11,6 +11,7 @@ import { useSchemaForm } from '../../ui/form/use-schema-form';
 import { Screen } from '../../ui/screen';
 import { SupportLink } from '../support/support-link';
 import { AuthHeading } from './auth-heading';
+import { useResetEmailStore } from './reset-email-store';
 
 export function SignInScreen(): ReactNode {
   const navigation = useAppNavigation();
@@ -22,6 +23,12 @@ export function SignInScreen(): ReactNode {
     schema: authApi.signIn.input,
     onSubmit: signIn.submit,
   });
+
+  function openResetPassword(): void {
+    useResetEmailStore.setState({ email: form.values.email });
+    navigation.navigate('ResetPassword');
+  }
+
   return (
     <Screen title="Sign in" width="form" headerActions={<SupportLink />}>
       <AuthHeading title="Welcome back">Offices and professionals both sign in here.</AuthHeading>
@@ -29,7 +36,7 @@ export function SignInScreen(): ReactNode {
       <PasswordField form={form} name="password" label="Password" />
       <SwitchField form={form} name="staySignedIn" label="Stay signed in" hint="Turn this off on a shared device." />
       <SubmitButton form={form} label="Sign in" />
-      <Button variant="link" label="Forgot your password?" onPress={() => navigation.navigate('ResetPassword')} />
+      <Button variant="link" label="Forgot your password?" onPress={openResetPassword} />
     </Screen>
   );
 }
