@@ -2,10 +2,10 @@ import { expect } from '@playwright/test';
 import { bookShift, postShift } from '../../dev/fixtures/shifts';
 import { listCalendarEvents, runSweepsAt, setAustinTime } from '../support/booking-steps';
 import { connectCalendar } from '../support/google-consent';
-import { NEXT_MONDAY } from '../support/test-server';
+import { NEXT_MONDAY, TOMORROW } from '../support/test-server';
 import { getDateCheckbox } from './support/booking-locators';
 import { test as bookingTest } from './support/booking-test';
-import { getButton, getField, getScreen } from './support/locators';
+import { getButton, getField, getScreen, getSheet } from './support/locators';
 
 const test = bookingTest.extend<{ bookedShiftPath: string }>({
   bookedShiftPath: async ({ office, provider }, provide) => {
@@ -52,6 +52,16 @@ test('five stars lead to the offer of a favorite', async ({ server, office, book
   await getButton(page, 'Add to favorites').click();
 
   await expect(getButton(page, /^Hana Sample/)).toContainText('Favorite');
+});
+
+test("a free day in My Schedule offers that day's open shifts", async ({ office, provider, openApp }) => {
+  await postShift(office, TOMORROW, { rateCents: 51_00 });
+  await postShift(office, NEXT_MONDAY, { rateCents: 52_00 });
+  const page = await openApp(provider, '/schedule');
+
+  await getButton(page, 'Monday, March 8').click();
+
+  await expect(getButton(getSheet(page), /Lakeview Dental/)).toHaveText([/\$52\/h/]);
 });
 
 test('"Add to calendar" offers an .ics file', async ({ provider, bookedShiftPath, openApp }) => {

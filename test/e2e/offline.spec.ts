@@ -38,7 +38,8 @@ test("offline, the cached list and a booked shift's address are readable and wri
   await expect(getScreen(page)).toContainText("You're offline");
   await expect(getButton(page, /Monday, March 8/)).toBeVisible();
   await page.getByRole('tab', { name: 'My Schedule' }).click();
-  await getButton(page, /Lakeview Dental/).click();
+  await expect(getButton(page, 'Tuesday, March 2, booked')).toBeVisible();
+  await getButton(page.getByRole('group', { name: 'Next shift' }), /Lakeview Dental/).click();
   await expect(getScreen(page)).toContainText('12 Sample Rd');
   await expect(getButton(page, 'Cancel')).toBeDisabled();
 });

@@ -1,19 +1,19 @@
-import { formatDate, getDeviceDate, getMonthStart } from '@dental-shifts/domain/local-date';
+import { getDeviceDate, getMonthStart } from '@dental-shifts/domain/local-date';
 import type { ProviderShift } from '@dental-shifts/domain/marketplace/api';
 import { scheduleApi } from '@dental-shifts/domain/schedule/api';
 import { useState, type ReactNode } from 'react';
 import { useApiQuery } from '../../core/queries';
-import { EmptyState } from '../../ui/empty-state';
+import { Button } from '../../ui/button';
 import { MonthCalendar, type DayAppearance } from '../../ui/month-calendar';
 import { Notice } from '../../ui/notice';
-import { QueryView } from '../../ui/query-view';
-import { Sheet } from '../../ui/sheet';
-import { ProviderShiftCard } from '../shift-cards/provider-shift-card';
+import { DaySheet } from './day-sheet';
+import { MonthSummary } from './month-summary';
 
-function getDayAppearance(shifts: ProviderShift[], isToday: boolean): DayAppearance {
+function getDayAppearance(monthShifts: ProviderShift[], date: string, today: string): DayAppearance {
+  const shifts = monthShifts.filter(({ localDate }) => localDate === date);
   const hasApplication = shifts.some(({ bookingId }) => bookingId === null);
   if (shifts.some(({ bookingId }) => bookingId !== null))
-    return { fill: isToday ? 'solid' : 'tint', hasDot: hasApplication, description: 'booked' };
+    return { fill: date === today ? 'solid' : 'tint', hasDot: hasApplication, description: 'booked' };
   return hasApplication ? { hasDot: true, description: 'applied' } : {};
 }
 
@@ -22,35 +22,25 @@ export function ScheduleCalendar(): ReactNode {
   const [monthStart, setMonthStart] = useState(getMonthStart(today));
   const [openDate, setOpenDate] = useState<string | null>(null);
   const query = useApiQuery(scheduleApi.listMonthShifts, { date: monthStart });
-  const listShiftsOnDate = (date: string): ProviderShift[] =>
-    query.data?.filter(({ localDate }) => localDate === date) ?? [];
   const isMonthUnavailable = !query.data && (query.isError || query.isPaused);
-  const closeSheet = (): void => setOpenDate(null);
-
-  function renderDay(date: string): ReactNode {
-    const shifts = listShiftsOnDate(date);
-    if (shifts.length === 0) return <EmptyState icon="calendar" title="No shifts on this day" />;
-    return shifts.map((shift) => <ProviderShiftCard key={shift.id} shift={shift} onOpen={closeSheet} />);
-  }
-
+  const retryButton = <Button variant="link" isCompact label="Retry" onPress={() => void query.refetch()} />;
   return (
     <>
       <MonthCalendar
         today={today}
         allowsPast
-        getAppearance={(date) => getDayAppearance(listShiftsOnDate(date), date === today)}
+        getAppearance={(date) => getDayAppearance(query.data ?? [], date, today)}
         onPressDate={setOpenDate}
         onChangeMonth={setMonthStart}
       />
+      {query.data && <MonthSummary shifts={query.data} />}
       {isMonthUnavailable && (
-        <Notice tone="warning">Your shifts for this month could not be loaded. Check your connection.</Notice>
+        <Notice tone="warning" action={!query.isPaused && retryButton}>
+          Your shifts for this month could not be loaded.
+        </Notice>
       )}
       {openDate ? (
-        <Sheet title={formatDate(openDate, 'long')} onClose={closeSheet}>
-          <QueryView query={query} skeletonCount={1}>
-            {() => renderDay(openDate)}
-          </QueryView>
-        </Sheet>
+        <DaySheet date={openDate} isPast={openDate < today} monthQuery={query} onClose={() => setOpenDate(null)} />
       ) : null}
     </>
   );

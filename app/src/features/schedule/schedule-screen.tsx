@@ -5,7 +5,7 @@ import { useIsSplit } from '../../ui/theme';
 import { BellButton } from '../notifications/bell-button';
 import { RewardsCard } from '../rewards/rewards-card';
 import { ScheduleCalendar } from './schedule-calendar';
-import { UpcomingSection } from './upcoming-section';
+import { ApplicationsSection, InvitationsSection, LaterShiftsSection, NextShiftSection } from './upcoming-sections';
 
 export function ScheduleScreen(): ReactNode {
   const isSplit = useIsSplit();
@@ -13,13 +13,15 @@ export function ScheduleScreen(): ReactNode {
     <Screen isRoot title="My Schedule" width={isSplit ? 'full' : 'readable'} headerActions={<BellButton />}>
       <Stack gap={isSplit ? 24 : 12} style={isSplit && { flexDirection: 'row' }}>
         <Stack isFlexible={isSplit}>
+          {!isSplit && <NextShiftSection />}
           <ScheduleCalendar />
           <RewardsCard />
         </Stack>
         <Stack isFlexible={isSplit}>
-          <UpcomingSection list="pinged" title="Invitations" />
-          <UpcomingSection list="applied" title="Pending applications" emptyText="None waiting for an answer." />
-          <UpcomingSection list="booked" title="Upcoming shifts" />
+          {isSplit && <NextShiftSection />}
+          <InvitationsSection />
+          <ApplicationsSection />
+          <LaterShiftsSection />
         </Stack>
       </Stack>
     </Screen>

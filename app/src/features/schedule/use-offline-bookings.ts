@@ -1,6 +1,7 @@
 import { bookingsApi } from '@dental-shifts/domain/bookings/api';
 import { HOUR_MS } from '@dental-shifts/domain/duration';
 import type { Endpoint, RequestOf } from '@dental-shifts/domain/endpoint';
+import { getMonthStart } from '@dental-shifts/domain/local-date';
 import { marketplaceApi } from '@dental-shifts/domain/marketplace/api';
 import { scheduleApi } from '@dental-shifts/domain/schedule/api';
 import { noop, useInfiniteQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
@@ -22,7 +23,8 @@ export function useOfflineBookings(): void {
     enabled: useCurrentUser().kind === 'provider',
   });
   useEffect(() => {
-    for (const { id: shiftId, bookingId } of shifts?.slice(0, PREFETCHED_SHIFT_COUNT) ?? []) {
+    for (const { id: shiftId, bookingId, localDate } of shifts?.slice(0, PREFETCHED_SHIFT_COUNT) ?? []) {
+      prefetchEndpoint(queryClient, scheduleApi.listMonthShifts, { date: getMonthStart(localDate) });
       prefetchEndpoint(queryClient, marketplaceApi.getShift, { shiftId });
       if (bookingId) prefetchEndpoint(queryClient, bookingsApi.getBooking, { bookingId });
     }
