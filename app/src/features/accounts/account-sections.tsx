@@ -63,7 +63,7 @@ export function AccountSections(): ReactNode {
         />
       </ListCard>
       <LeaveAccountCard />
-      {checkIn.isOpen && <CheckInSheet onClose={checkIn.close} />}
+      <CheckInSheet sheet={checkIn} />
     </>
   );
 }
