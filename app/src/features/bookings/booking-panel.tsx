@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
-import { useDisclosure } from '../../ui/use-disclosure';
 import { RatingCard } from '../ratings/rating-card';
-import { ReportProblemSheet } from './report-problem-sheet';
+import { SupportLink } from '../support/support-link';
+import { ReportProblemButton } from './report-problem-button';
 import { useBooking } from './use-booking';
 
 interface BookingPanelProps {
@@ -22,23 +21,19 @@ export function BookingPanel({
   afterTopRating,
   noShowAction,
 }: BookingPanelProps): ReactNode {
-  const problemSheet = useDisclosure();
   const booking = useBooking(bookingId);
   if (!booking) return null;
   return (
     <>
       {booking.status === 'disputed' && (
-        <Notice tone="warning" action={booking.isNoShowReported && noShowAction}>
+        <Notice tone="warning" action={booking.isNoShowReported && noShowAction ? noShowAction : <SupportLink />}>
           A problem was reported. The shift is on hold until Support has reviewed it.
         </Notice>
       )}
       {booking.status === 'completed' && (
         <RatingCard booking={booking} counterpartName={counterpartName} afterTopRating={afterTopRating} />
       )}
-      {booking.actions.includes('reportProblem') && (
-        <Button variant="secondary" icon="flag" label="Report a problem" onPress={problemSheet.open} />
-      )}
-      {problemSheet.isOpen && <ReportProblemSheet bookingId={bookingId} onClose={problemSheet.close} />}
+      {booking.actions.includes('reportProblem') && <ReportProblemButton key={bookingId} bookingId={bookingId} />}
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { bookingsApi } from '@dental-shifts/domain/bookings/api';
 import type { ReactNode } from 'react';
+import type { ViewStyle } from 'react-native';
 import { useApiQuery } from '../../core/queries';
 import { useCommand } from '../../core/use-command';
 import { Button } from '../../ui/button';
@@ -9,7 +10,6 @@ import { Card, Row } from '../../ui/layout';
 import { QueryView } from '../../ui/query-view';
 import { Hint, Text } from '../../ui/text';
 import { useDisclosure } from '../../ui/use-disclosure';
-import { useBooking } from './use-booking';
 
 /** The request names the penalty on display. If that has risen, the server refuses and the sheet shows the new one. */
 function CancellationWarning({ bookingId, onClose }: { bookingId: string; onClose: () => void }): ReactNode {
@@ -52,18 +52,11 @@ function CancellationWarning({ bookingId, onClose }: { bookingId: string; onClos
   );
 }
 
-export function CancelBookingButton({ bookingId }: { bookingId: string }): ReactNode {
+export function CancelBookingButton({ bookingId, style }: { bookingId: string; style: ViewStyle }): ReactNode {
   const sheet = useDisclosure();
-  if (!useBooking(bookingId)?.actions.includes('cancel')) return null;
   return (
     <>
-      <Button
-        variant="danger"
-        label="Cancel"
-        requiresConnection
-        onPress={sheet.open}
-        style={{ flexGrow: 1, paddingHorizontal: 10 }}
-      />
+      <Button variant="danger" label="Cancel" requiresConnection onPress={sheet.open} style={style} />
       {sheet.isOpen && <CancellationWarning bookingId={bookingId} onClose={sheet.close} />}
     </>
   );

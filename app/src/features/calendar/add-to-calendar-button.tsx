@@ -1,6 +1,7 @@
 import { calendarApi } from '@dental-shifts/domain/calendar/api';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import type { ViewStyle } from 'react-native';
 import { fetchApi } from '../../core/api';
 import { useApiQuery } from '../../core/queries';
 import { showErrorToast } from '../../core/toasts';
@@ -13,7 +14,7 @@ import { useDisclosure } from '../../ui/use-disclosure';
 import { SyncFailedNotice } from './sync-failed-notice';
 import { useConnectCalendar } from './use-connect-calendar';
 
-export function AddToCalendarButton({ bookingId }: { bookingId: string }): ReactNode {
+export function AddToCalendarButton({ bookingId, style }: { bookingId: string; style: ViewStyle }): ReactNode {
   const sheet = useDisclosure();
   const connection = useApiQuery(calendarApi.getCalendarStatus, {}).data?.connection;
   const google = useConnectCalendar();
@@ -25,12 +26,7 @@ export function AddToCalendarButton({ bookingId }: { bookingId: string }): React
   });
   return (
     <>
-      <Button
-        variant="secondary"
-        label="Add to calendar"
-        onPress={sheet.open}
-        style={{ flexGrow: 1, paddingHorizontal: 10 }}
-      />
+      <Button variant="secondary" label="Add to calendar" onPress={sheet.open} style={style} />
       {sheet.isOpen && (
         <Sheet title="Add to calendar" onClose={sheet.close}>
           <SyncFailedNotice bookingId={bookingId} />

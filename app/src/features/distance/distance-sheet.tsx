@@ -7,7 +7,7 @@ import { OptionGrid } from '../../ui/form/option-grid';
 import { FormError } from '../../ui/form/submit-button';
 import { TextField } from '../../ui/form/text-field';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
-import { Notice } from '../../ui/notice';
+import { ListCard, ListRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
 import { SectionTitle } from '../../ui/text';
 import { DISTANCE_OPTIONS } from './distance-options';
@@ -38,16 +38,17 @@ export function DistanceSheet({ onClose }: { onClose: () => void }): ReactNode {
         onPress={(commuteMiles) => setCommute.run({ commuteMiles })}
       />
       <SectionTitle>Search location</SectionTitle>
-      <Notice
-        icon="pin"
-        action={
-          profile?.searchLocationLabel && (
-            <Button variant="link" isCompact label="Clear" command={setLocation} onPress={clearLocation} />
-          )
-        }
-      >
-        Measured from {origin.label}
-      </Notice>
+      <ListCard>
+        <ListRow
+          icon="pin"
+          label={`Measured from ${origin.label}`}
+          accessory={
+            profile?.searchLocationLabel ? (
+              <Button variant="link" isCompact label="Clear" command={setLocation} onPress={clearLocation} />
+            ) : null
+          }
+        />
+      </ListCard>
       <Button
         variant="secondary"
         icon="locate"

@@ -13,6 +13,7 @@ interface SearchOrigin {
   coordinates: Partial<Coordinates>;
   /** Completes "3.2 mi from …". */
   label: string;
+  isHome: boolean;
 }
 
 /** Rounding to under a mile keeps the exact position off the wire, and lets a cached search match again. */
@@ -28,10 +29,10 @@ export function useSearchOrigin(): SearchOrigin {
     staleTime: 5 * MINUTE_MS,
     meta: { isPersisted: true },
   });
-  if (savedLabel) return { coordinates: {}, label: savedLabel };
+  if (savedLabel) return { coordinates: {}, label: savedLabel, isHome: false };
   return coordinates
-    ? { coordinates: roundCoordinates(coordinates), label: 'your current location' }
-    : { coordinates: {}, label: 'home' };
+    ? { coordinates: roundCoordinates(coordinates), label: 'your current location', isHome: false }
+    : { coordinates: {}, label: 'home', isHome: true };
 }
 
 /** The only place that asks for location permission. */

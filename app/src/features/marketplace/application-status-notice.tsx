@@ -54,6 +54,8 @@ export function ApplicationStatusNotice({ shift }: { shift: ProviderShiftDetail 
   if (status !== 'open') return <ClosedShiftNotice message={CLOSED_SHIFT_MESSAGES[status]} />;
   if (shift.hasUnansweredPing) return <PingNotice shift={shift} />;
   if (application?.endReason) return <Notice>{END_REASON_MESSAGES[application.endReason]}</Notice>;
+  if (!application && shift.hasClash && shift.isNegotiable)
+    return <Notice>You are booked during these hours, but you can counter with others.</Notice>;
   if (!application || !isActiveApplication(application)) return null;
   if (application.hasLapsed)
     return <Notice tone="warning">The arrival time has passed. Apply again if you can still come.</Notice>;

@@ -4,7 +4,9 @@ import { marketplaceApi, type Listing } from '@dental-shifts/domain/marketplace/
 import { providersApi } from '@dental-shifts/domain/providers/api';
 import { ROLE_LABELS, type Role } from '@dental-shifts/domain/roles';
 import { useState, type ReactNode } from 'react';
+import { useAppNavigation } from '../../core/navigation';
 import { useApiQuery, usePagedQuery } from '../../core/queries';
+import { Button } from '../../ui/button';
 import { Chip, toOptions } from '../../ui/chip';
 import { Row } from '../../ui/layout';
 import { MenuChip } from '../../ui/menu-chip';
@@ -45,16 +47,28 @@ function renderListing(listing: Listing, previous: Listing | undefined): ReactNo
   );
 }
 
+function AlertsLink(): ReactNode {
+  const navigation = useAppNavigation();
+  const openAlerts = (): void => navigation.navigate('Availability');
+  return <Button variant="link" icon="bell" label="Get alerts for new shifts" onPress={openAlerts} />;
+}
+
 export function MarketplaceScreen(): ReactNode {
   const [dateRange, setDateRange] = useState<DateRange | null>(null);
   const [role, setRole] = useState<Role>();
   const distanceSheet = useDisclosure();
   const profile = useApiQuery(providersApi.getProfile, {}).data;
+  const origin = useSearchOrigin();
   // The server fills in the profile's role and commute, so the search need not wait for the profile.
-  const query = usePagedQuery(marketplaceApi.searchShifts, { role, ...dateRange, ...useSearchOrigin().coordinates });
+  const query = usePagedQuery(marketplaceApi.searchShifts, { role, ...dateRange, ...origin.coordinates });
 
   return (
-    <ListScreen isRoot title="Marketplace" headerActions={<BellButton />}>
+    <ListScreen
+      isRoot
+      title="Marketplace"
+      subtitle={origin.isHome ? undefined : `Near ${origin.label}`}
+      headerActions={<BellButton />}
+    >
       <Row isWrapping>
         <DateFilter range={dateRange} onChange={setDateRange} />
         {profile && (
@@ -81,6 +95,7 @@ export function MarketplaceScreen(): ReactNode {
         query={query}
         getKey={({ id }) => id}
         renderItem={renderListing}
+        footer={profile?.alertsOnEveryMatch === false && <AlertsLink />}
         empty={{
           icon: 'search',
           title: 'No shifts match — widen your distance.',

@@ -35,7 +35,11 @@ export function OfficeCard({ shift }: { shift: ProviderShiftDetail }): ReactNode
             {completedShiftCount === 0 ? 'New office' : `${formatCount(completedShiftCount, 'shift')} completed`}
           </IconText>
           {completedShiftCount + lateCancellationCount > 0 && (
-            <IconText icon="clock">{formatCount(lateCancellationCount, 'booking')} cancelled within 24 h</IconText>
+            <IconText icon="clock">
+              {lateCancellationCount === 0
+                ? 'No late cancellations'
+                : `${formatCount(lateCancellationCount, 'booking')} cancelled within 24 h`}
+            </IconText>
           )}
         </Stack>
       </Row>

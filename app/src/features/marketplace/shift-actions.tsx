@@ -3,6 +3,7 @@ import { hiringApi } from '@dental-shifts/domain/hiring/api';
 import { listApplicationActions } from '@dental-shifts/domain/marketplace/actions';
 import type { ProviderShiftDetail } from '@dental-shifts/domain/marketplace/api';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../core/navigation';
 import { showToast } from '../../core/toasts';
 import { useCommand } from '../../core/use-command';
@@ -11,9 +12,21 @@ import { Row } from '../../ui/layout';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { CancelBookingButton } from '../bookings/cancel-booking-button';
+import { useBooking } from '../bookings/use-booking';
 import { AddToCalendarButton } from '../calendar/add-to-calendar-button';
 import { CommitmentContent, IneligibleContent, PROMPT_TITLES } from './apply-prompts';
 import { CounterSheet } from './counter-sheet';
+
+/** Offered until the shift starts. */
+function UpcomingBookingActions({ bookingId }: { bookingId: string }): ReactNode {
+  if (!useBooking(bookingId)?.actions.includes('cancel')) return null;
+  return (
+    <>
+      <AddToCalendarButton bookingId={bookingId} style={styles.action} />
+      <CancelBookingButton bookingId={bookingId} style={styles.action} />
+    </>
+  );
+}
 
 export function ShiftActions({ shift }: { shift: ProviderShiftDetail }): ReactNode {
   const { id: shiftId, version: shiftVersion, bookingId, conversationId, ineligibility, canBookInstantly } = shift;
@@ -41,7 +54,7 @@ export function ShiftActions({ shift }: { shift: ProviderShiftDetail }): ReactNo
       label={canBookInstantly ? 'Book now' : 'Apply'}
       command={application}
       onPress={startApplying}
-      style={{ flexGrow: 3 }}
+      style={styles.mainAction}
     />
   );
   return (
@@ -52,7 +65,7 @@ export function ShiftActions({ shift }: { shift: ProviderShiftDetail }): ReactNo
         onPress={() =>
           conversationId ? navigation.navigate('Conversation', { conversationId }) : setPrompt('message')
         }
-        style={{ flexGrow: 1 }}
+        style={styles.action}
       />
       {actions.includes('counter') && (
         <Button
@@ -60,7 +73,7 @@ export function ShiftActions({ shift }: { shift: ProviderShiftDetail }): ReactNo
           label="Counter"
           requiresConnection
           onPress={() => setPrompt(ineligibility ? 'ineligible' : 'counter')}
-          style={{ flexGrow: 1 }}
+          style={styles.action}
         />
       )}
       {actions.includes('apply') && applyButton}
@@ -70,15 +83,10 @@ export function ShiftActions({ shift }: { shift: ProviderShiftDetail }): ReactNo
           label="Withdraw"
           command={withdrawal}
           onPress={() => withdrawal.run({ shiftId })}
-          style={{ flexGrow: 1 }}
+          style={styles.action}
         />
       )}
-      {bookingId && shift.status === 'filled' ? (
-        <>
-          <AddToCalendarButton bookingId={bookingId} />
-          <CancelBookingButton bookingId={bookingId} />
-        </>
-      ) : null}
+      {bookingId ? <UpcomingBookingActions bookingId={bookingId} /> : null}
 
       {prompt === 'counter' && <CounterSheet shift={shift} onClose={closePrompt} />}
       {prompt && prompt !== 'counter' && (
@@ -106,3 +114,9 @@ export function ShiftActions({ shift }: { shift: ProviderShiftDetail }): ReactNo
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  // The padding fits three buttons in one row on a screen of 360 points.
+  action: { flexGrow: 1, paddingHorizontal: 10 },
+  mainAction: { flexGrow: 2 },
+});
