@@ -7,12 +7,13 @@ import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../core/navigation';
 import { useApiQuery } from '../../core/queries';
 import { useCommand } from '../../core/use-command';
-import { ChipsField, DatesField, SwitchField, WEEKDAY_OPTIONS } from '../../ui/form/choice-fields';
+import { DatesField, SwitchField } from '../../ui/form/choice-fields';
 import { FormScreen, LoadedScreen } from '../../ui/form/form-screen';
 import { RateField } from '../../ui/form/typed-fields';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
 import { ListCard } from '../../ui/list-row';
 import { Text } from '../../ui/text';
+import { WeekdaysField } from './weekdays-field';
 
 const TITLE = 'Availability and alerts';
 const availabilityFormSchema = providersApi.setAvailability.input.extend({ minRateCents: allowBlank(rateInput) });
@@ -45,7 +46,7 @@ function AvailabilityForm({ workWeekdays, daysOff, minRateCents, alertsOnEveryMa
           hint="You hear of short-notice shifts nearby either way."
         />
       </ListCard>
-      <ChipsField form={form} name="workWeekdays" label="Days you work" options={WEEKDAY_OPTIONS} />
+      <WeekdaysField form={form} name="workWeekdays" label="Days you work" />
       <RateField form={form} name="minRateCents" label="Lowest hourly rate" hint="Optional. Offices don't see it." />
       <DatesField form={form} name="daysOff" label="Days off" today={today} />
     </FormScreen>

@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import type { View } from 'react-native';
+import { toggleItem } from '../../ui/chip';
+import { WEEKDAY_OPTIONS } from '../../ui/form/choice-fields';
+import { FieldFrame, useFormField, type FieldProps } from '../../ui/form/field';
+import { OptionGrid } from '../../ui/form/option-grid';
+
+export function WeekdaysField<Values>(props: FieldProps<Values, number[]>): ReactNode {
+  const [field] = useFormField<Values, number[], View>(props);
+  return (
+    <FieldFrame {...props} field={field}>
+      <OptionGrid
+        label={props.label}
+        options={WEEKDAY_OPTIONS}
+        selected={field.value}
+        onPress={(weekday) => field.setValue(toggleItem(field.value, weekday))}
+      />
+    </FieldFrame>
+  );
+}
