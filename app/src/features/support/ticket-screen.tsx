@@ -13,6 +13,7 @@ import { SubmitButton } from '../../ui/form/submit-button';
 import { TextField } from '../../ui/form/text-field';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
 import { Card, Row } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
 import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { Heading, Hint, Text } from '../../ui/text';
@@ -105,6 +106,9 @@ export function TicketScreen({ route: { params } }: ScreenProps<'Ticket'>): Reac
             {messages.map((message, index) => (
               <MessageCard key={index} {...message} />
             ))}
+            {status === 'open' && !messages.at(-1)?.isFromStaff && (
+              <Notice icon="mail">We have your message, and will email you when we reply.</Notice>
+            )}
             <ReplyForm ticketId={id} isResolved={status === 'resolved'} />
           </>
         )}
