@@ -49,7 +49,10 @@ function ProviderSearch({ branchId }: { branchId: string }): ReactNode {
   return (
     <Row gap={24} align="stretch" isFlexible>
       <Stack isFlexible>
-        <SearchFilters filters={filters} onChange={setFilters} />
+        <Row isWrapping>
+          {!isSplit && <BranchSwitcher />}
+          <SearchFilters filters={filters} onChange={setFilters} />
+        </Row>
         <PagedList
           query={query}
           getKey={({ id }) => id}
@@ -76,11 +79,11 @@ export function BrowseScreen(): ReactNode {
     <ListScreen
       isRoot
       title="Browse"
-      subtitle={isSplit ? 'Verified professionals, nearest first' : 'Nearest first'}
+      subtitle="Verified professionals, nearest first"
       width={isSplit ? 'full' : 'readable'}
       headerActions={
-        <Row style={{ maxWidth: '62%' }}>
-          <BranchSwitcher />
+        <Row gap={12}>
+          {isSplit && <BranchSwitcher />}
           <BellButton />
         </Row>
       }

@@ -1,7 +1,6 @@
 import { ROLE_LABELS, type Role } from '@dental-shifts/domain/roles';
 import type { ReactNode } from 'react';
 import { Chip, toOptions } from '../../ui/chip';
-import { Row } from '../../ui/layout';
 import { MenuChip } from '../../ui/menu-chip';
 import { DISTANCE_OPTIONS } from '../distance/distance-options';
 
@@ -21,7 +20,7 @@ interface SearchFiltersProps {
 export function SearchFilters({ filters, onChange }: SearchFiltersProps): ReactNode {
   const isFavoritesOnly = filters.list === 'favorites';
   return (
-    <Row isWrapping>
+    <>
       <MenuChip
         title="Role"
         isActive={filters.role !== undefined}
@@ -44,6 +43,6 @@ export function SearchFilters({ filters, onChange }: SearchFiltersProps): ReactN
         isActive={isFavoritesOnly}
         onPress={() => onChange({ ...filters, list: isFavoritesOnly ? 'all' : 'favorites' })}
       />
-    </Row>
+    </>
   );
 }
