@@ -49,7 +49,6 @@ function createTask(server: ServerContext, job: RegisteredJob): Task {
       ...server,
       now: command.now,
       log: server.log.child({ job: job.name, jobId: helpers.job.id }),
-      attemptNumber: helpers.job.attempts,
       transact: (work) => runTransaction(server, command, work),
     };
     return pTimeout(job.run(context, payload as never), { milliseconds: JOB_TIMEOUT_MS });

@@ -5,8 +5,6 @@ import type { Reader, ServerContext, Transaction } from './context';
 export const JOB_TIMEOUT_MS = 2 * MINUTE_MS;
 
 export interface JobContext extends ServerContext, Reader {
-  /** 1 on the first run. */
-  attemptNumber: number;
   transact: <Result>(work: (tx: Transaction) => Promise<Result>) => Promise<Result>;
 }
 
