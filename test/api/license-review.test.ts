@@ -41,6 +41,10 @@ test('a provider can apply only after staff verify the license', async ({ server
   expect(await applyToShift(provider, shiftId)).toHaveProperty('applicationId');
 });
 
+test('the provider is emailed the result of a review', async ({ server, provider }) => {
+  expect(await server.readMails(provider.email)).toMatchObject([{ subject: "You're verified in Texas" }]);
+});
+
 test('staff cannot verify a revision that was replaced after they saw it', async ({ server }) => {
   const provider = await server.createProvider({ isVerified: false });
   await submitLicense(provider, { licenseNumber: 'DH-999999' });

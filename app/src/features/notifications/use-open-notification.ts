@@ -10,6 +10,7 @@ function navigateToTarget(
   else if (ticketId) navigation.push('Ticket', { ticketId });
   else if (shiftId) navigation.push('Shift', { shiftId });
   else if (type === 'reliabilityChanged') navigation.navigate('Reliability');
+  else if (type === 'licenseVerified') navigation.popTo('Tabs', { screen: 'Marketplace' });
   else if (type.startsWith('license')) navigation.navigate('Credentials');
   else navigation.popTo('Tabs', { screen: type.startsWith('reward') ? 'Schedule' : 'Profile' });
 }

@@ -64,7 +64,7 @@ async function refuseLicense(
   await notifyUser(tx, license.providerId, {
     type: 'licenseRejected',
     title: `Your ${getStateName(license.state)} license needs attention`,
-    body: 'Open it to see why, and submit it again.',
+    body: 'See why in the app, and submit it again.',
   });
 }
 

@@ -9,7 +9,15 @@ import { hashText } from '../../core/secrets';
 import { emailNotifications } from './email-notifications';
 import { pushNotifications } from './push-notifications';
 
-const EMAILED_TYPES: readonly NotificationType[] = ['bookingConfirmed', 'bookingCancelled'];
+/** News that must also reach a user who has only the browser, and so gets no push. */
+const EMAILED_TYPES: readonly NotificationType[] = [
+  'bookingConfirmed',
+  'bookingCancelled',
+  'licenseVerified',
+  'licenseRejected',
+  'licenseExpiring',
+  'licenseExpired',
+];
 
 /** Each further date of a series restarts this delay, so that one mail and one push cover them all. */
 const SERIES_DELIVERY_DELAY_MS = 1000;
