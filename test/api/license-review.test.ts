@@ -72,6 +72,22 @@ test('a rejection shows its reason', async ({ server }) => {
   expect(await listBellItems(provider, 'licenseRejected')).toHaveLength(1);
 });
 
+test("a role corrected on a provider's only license applies at once", async ({ server }) => {
+  const provider = await server.createProvider({ isVerified: false });
+
+  await submitLicense(provider, { identity: NEW_ROLE });
+
+  expect(await getProfile(provider)).toMatchObject(NEW_ROLE);
+});
+
+test('a new name waits while a license under the old one is in review', async ({ server }) => {
+  const provider = await server.createProvider({ isVerified: false });
+
+  await submitLicense(provider, { state: 'OK', identity: NEW_NAME });
+
+  expect(await getProfile(provider)).toMatchObject({ fullName: 'Hana Sample' });
+});
+
 test('a resubmission replaces the rejected license', async ({ server }) => {
   const provider = await server.createProvider({ isVerified: false });
   await server.staff.call(licensesApi.rejectLicense, { licenseId: provider.licenseId, reason: 'The photo is blurry.' });

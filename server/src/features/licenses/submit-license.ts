@@ -8,6 +8,7 @@ import type { Row } from '../../core/database';
 import { enforceRateLimit, type RateLimit } from '../../core/rate-limit';
 import { defineRoute } from '../../core/route';
 import { queueStaffMail } from '../notifications/queue-mail';
+import { updateProvider } from '../providers/provider-record';
 import { insertDocuments } from './documents';
 import { getExpiryCutoffDate } from './license-expiry';
 
@@ -42,6 +43,16 @@ async function assertNoOtherIdentityInReview(
     );
 }
 
+async function hasCurrentLicense(tx: Transaction, providerId: string): Promise<boolean> {
+  const license = await tx.db
+    .selectFrom('licenses')
+    .select('id')
+    .where('providerId', '=', providerId)
+    .where('status', '<>', 'superseded')
+    .executeTakeFirst();
+  return license !== undefined;
+}
+
 export const submitLicense = defineRoute(
   licensesApi.submitLicense,
   async (context, { uploadIds, identity, ...submission }) => {
@@ -51,7 +62,6 @@ export const submitLicense = defineRoute(
     return context.transact(async (tx) => {
       const provider = await lockProvider(tx, providerId);
       const { role, fullName } = identity ?? provider;
-      const changesIdentity = role !== provider.role || fullName !== provider.fullName;
       assertLicenseComplete({ ...submission, role }, tx.now);
 
       await tx.db
@@ -61,7 +71,13 @@ export const submitLicense = defineRoute(
         .where('state', '=', submission.state)
         .where('status', 'in', ['pending', 'rejected'])
         .execute();
+
+      // With no other license, a new name or role only corrects the sign-up, and nothing is verified under the old one.
+      const isNewIdentity = role !== provider.role || fullName !== provider.fullName;
+      const changesIdentity = isNewIdentity && (await hasCurrentLicense(tx, providerId));
       if (changesIdentity) await assertNoOtherIdentityInReview(tx, { providerId, role, fullName });
+      else if (isNewIdentity) await updateProvider(tx, providerId, { role, fullName });
+
       const { id: licenseId } = await tx.db
         .insertInto('licenses')
         .values({ ...submission, providerId, role, fullName, changesIdentity, submittedAt: tx.now })
