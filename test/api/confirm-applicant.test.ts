@@ -35,6 +35,21 @@ test('the other applicants are declined without learning the agreed terms', asyn
   ]);
 });
 
+test('a confirmation is unread for everyone but the member who confirmed', async ({
+  server,
+  office,
+  provider,
+  shiftId,
+}) => {
+  const delegate = await server.createDelegate(office);
+
+  await bookShift(delegate, provider, shiftId);
+
+  expect(await listBellItems(delegate, 'bookingConfirmed')).toMatchObject([{ isRead: true }]);
+  expect(await listBellItems(office, 'bookingConfirmed')).toMatchObject([{ isRead: false }]);
+  expect(await listBellItems(provider, 'bookingConfirmed')).toMatchObject([{ isRead: false }]);
+});
+
 test('the office sees the license number only once booked', async ({ office, provider, shiftId }) => {
   const confirmation = await applyToShift(provider, shiftId);
   expect(JSON.stringify(await office.call(applicationsApi.listApplicants, { shiftId }))).not.toContain('DH-204817');

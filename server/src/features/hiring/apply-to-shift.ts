@@ -82,7 +82,11 @@ async function submitApplication(
     shift.allowsInstantBooking &&
     application.status === 'pending' &&
     (await evaluateCondition(tx.db, isFavorite(providerId, officeId)));
-  if (isInstant) return { applicationId: application.id, bookingId: await bookShift(tx, parties, application) };
+  if (isInstant)
+    return {
+      applicationId: application.id,
+      bookingId: await bookShift(tx, parties, application, application.providerId),
+    };
 
   await notifyOfApplication(tx, parties, application);
   return { applicationId: application.id, bookingId: null };

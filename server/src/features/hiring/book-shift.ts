@@ -20,13 +20,14 @@ export async function bookShift(
   tx: Transaction,
   { office, provider, shift }: LockedParties,
   offer: Offer,
+  actorUserId: string,
 ): Promise<string> {
   await fillShift(tx, shift);
   const booking = await createBooking(tx, shift, provider, offer);
   await acceptApplication(tx, shift, provider, booking);
   await requestCalendarSync(tx, booking);
 
-  const confirmation = { type: 'bookingConfirmed', body: describeShift(shift, booking), shift } as const;
+  const confirmation = { type: 'bookingConfirmed', body: describeShift(shift, booking), shift, actorUserId } as const;
   await notifyUser(tx, provider.id, { ...confirmation, title: `You're confirmed at ${office.name}` });
   await notifyOffice(tx, office.id, {
     ...confirmation,

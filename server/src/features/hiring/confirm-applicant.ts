@@ -73,7 +73,7 @@ async function confirmApplication(
   const application = await loadApplication(tx, confirmation);
   assertOfferStands(parties, application, confirmation.offer, tx.now);
   await assertProviderBookable(tx, parties);
-  return { bookingId: await bookShift(tx, parties, application) };
+  return { bookingId: await bookShift(tx, parties, application, actor.userId) };
 }
 
 export const confirmApplicant = defineRoute(hiringApi.confirmApplicant, ({ actor, transact }, confirmation) =>

@@ -32,6 +32,8 @@ export interface NewNotification {
   ticketId?: string;
   /** The user whom the text names. Deleting that account deletes the item. */
   namedUserId?: string;
+  /** The recipient who caused the event. Their item starts as read, and is not pushed. */
+  actorUserId?: string;
 }
 
 /**
@@ -45,12 +47,14 @@ export async function notifyUsers(
 ): Promise<void> {
   const { type, title, body, shift, conversationId = null, ticketId = null, namedUserId = null } = notification;
   const batchKey = shift?.seriesId ? hashText([tx.commandId, shift.seriesId, type, title].join(':')) : randomUUID();
+  const nowIfActor = sql`CASE WHEN user_id = ${notification.actorUserId ?? null} THEN ${tx.now}::timestamptz END`;
 
   const { numAffectedRows } = await sql`
     INSERT INTO notifications
-      (batch_key, user_id, type, title, body, shift_id, branch_id, conversation_id, ticket_id, named_user_id, created_at)
+      (batch_key, user_id, type, title, body, shift_id, branch_id, conversation_id, ticket_id, named_user_id,
+        created_at, read_at, pushed_at)
     SELECT ${batchKey}, user_id, ${type}, ${title}, ${body}, ${shift?.id ?? null}, ${shift?.branchId ?? null},
-      ${conversationId}, ${ticketId}, ${namedUserId}, ${tx.now}
+      ${conversationId}, ${ticketId}, ${namedUserId}, ${tx.now}, ${nowIfActor}, ${nowIfActor}
     FROM (${recipients}) AS recipients
     ORDER BY user_id
     ON CONFLICT (batch_key, user_id) DO UPDATE SET shift_count = notifications.shift_count + 1`.execute(tx.db);
