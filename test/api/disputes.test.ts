@@ -21,6 +21,15 @@ test('a problem can be reported from the arrival time on', async ({ server, offi
   expect(await listNotifiedNames({ office, provider }, 'problemReported')).toEqual(['office']);
 });
 
+test("the office's shift shows an open dispute", async ({ server, office, shiftId, bookingId }) => {
+  setAustinTime(server, NEXT_MONDAY, '08:30');
+  expect(await getOfficeShift(office, shiftId)).toMatchObject({ isDisputed: false });
+
+  await reportProblem(office, bookingId);
+
+  expect(await getOfficeShift(office, shiftId)).toMatchObject({ isDisputed: true });
+});
+
 test('a problem cannot be reported after completion', async ({ server, office, bookingId }) => {
   await runSweepsAt(server, NEXT_MONDAY, '19:00');
 

@@ -20,6 +20,8 @@ const officeShiftSchema = shiftSummarySchema.extend({
   applicantCount: z.number(),
   pingCount: z.number(),
   bookedProviderName: z.string().nullable(),
+  /** A problem was reported, and staff have not ruled yet. */
+  isDisputed: z.boolean(),
   /** The shift was worked, and the office has not rated the provider yet. */
   needsRating: z.boolean(),
 });

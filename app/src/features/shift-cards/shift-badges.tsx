@@ -17,12 +17,13 @@ const STATUS_BADGES: Record<Exclude<ShiftStatus, 'open'>, BadgeProps> = {
 
 /** `isParty` is false for a provider who does not hold the shift's booking. */
 export function ShiftStatusBadge({
-  shift: { status, isShortNotice },
+  shift: { status, isShortNotice, isDisputed },
   isParty = true,
 }: {
-  shift: ShiftSummary;
+  shift: ShiftSummary & { isDisputed?: boolean };
   isParty?: boolean;
 }): ReactNode {
+  if (isDisputed) return <Badge tone="warning" icon="flag" label="On hold" />;
   if (status === 'open') return isShortNotice && <Badge tone="warning" icon="zap" label="Short notice" />;
   if (!isParty && (status === 'filled' || status === 'completed')) return <Badge tone="warning" label="Filled" />;
   return <Badge {...STATUS_BADGES[status]} />;

@@ -1,11 +1,9 @@
 import type { OfficeShiftDetail } from '@dental-shifts/domain/shifts/api';
 import type { ReactNode } from 'react';
-import { Badge } from '../../ui/badge';
 import { Card, Row } from '../../ui/layout';
 import { IconText } from '../../ui/notice';
 import { Text } from '../../ui/text';
 import { BookingPanel } from '../bookings/booking-panel';
-import { useBooking } from '../bookings/use-booking';
 import { FavoriteButton } from '../provider-cards/favorite-button';
 import { MessageButton } from '../provider-cards/message-button';
 import { ProviderLink } from '../provider-cards/provider-identity';
@@ -21,14 +19,13 @@ export function BookingCards({
   booking: NonNullable<OfficeShiftDetail['booking']>;
 }): ReactNode {
   const { provider, licenseNumber, conversationId } = booking;
-  const isDisputed = useBooking(booking.id)?.status === 'disputed';
   return (
     <>
       <Card>
         <ProviderLink provider={provider} branchId={shift.branchId} />
         {licenseNumber ? <IconText icon="license">License {licenseNumber}</IconText> : null}
         <Row isSpread>
-          {isDisputed ? <Badge tone="warning" icon="flag" label="On hold" /> : <ShiftStatusBadge shift={shift} />}
+          <ShiftStatusBadge shift={shift} />
           <MessageButton conversationId={conversationId} />
         </Row>
       </Card>

@@ -36,8 +36,7 @@ export function OfficeShiftCard({ shift, showsBranch, isChecked, ...card }: Offi
   const hasBadgeColumn = useWindowDimensions().width >= BADGE_COLUMN_MIN_WIDTH;
   const badges = (
     <>
-      {/* A filled shift may be on hold after a reported problem, where "Confirmed" would mislead. */}
-      {shift.status !== 'filled' && <ShiftStatusBadge shift={shift} />}
+      <ShiftStatusBadge shift={shift} />
       {shift.status === 'open' && <ApplicantCountBadge shift={shift} />}
       {shift.needsRating && <Badge tone="warning" icon="star" label="Not rated yet" />}
       {shift.seriesId !== null && shift.laterDateCount === 0 && <Badge icon="repeat" label="Series" />}

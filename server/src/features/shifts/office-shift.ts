@@ -33,12 +33,21 @@ export function selectOfficeShifts(
         'pingCount',
       ),
       sql<string | null>`(SELECT full_name FROM providers WHERE id = bookings.provider_id)`.as('bookedProviderName'),
+      sql<boolean>`bookings.status IS NOT DISTINCT FROM 'disputed'`.as('isDisputed'),
       sql<boolean>`bookings.status IS NOT DISTINCT FROM 'completed' AND NOT ${isRated}`.as('needsRating'),
     ])
     .where('shifts.officeId', '=', actor.officeId);
 }
 
 export function toOfficeShift(row: OfficeShiftRow, now: Date): OfficeShift {
-  const { laterDateCount, applicantCount, pingCount, bookedProviderName, needsRating } = row;
-  return { ...toShiftSummary(row, now), laterDateCount, applicantCount, pingCount, bookedProviderName, needsRating };
+  const { laterDateCount, applicantCount, pingCount, bookedProviderName, isDisputed, needsRating } = row;
+  return {
+    ...toShiftSummary(row, now),
+    laterDateCount,
+    applicantCount,
+    pingCount,
+    bookedProviderName,
+    isDisputed,
+    needsRating,
+  };
 }
