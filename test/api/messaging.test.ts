@@ -4,7 +4,7 @@ import { messagingApi } from '@dental-shifts/domain/messaging/api';
 import { notificationsApi } from '@dental-shifts/domain/notifications/api';
 import { PAGE_SIZE } from '@dental-shifts/domain/paging';
 import { expect } from 'vitest';
-import { applyToShift, getConversationId, postSeries } from '../../dev/fixtures/shifts';
+import { applyToShift, bookShift, getConversationId, postSeries } from '../../dev/fixtures/shifts';
 import { sharedServerTest as test } from '../support/api-test';
 import { listBellItems } from '../support/bell-items';
 import { getProviderShift } from '../support/booking-steps';
@@ -20,6 +20,24 @@ test('a conversation exists only after an application', async ({ office, provide
   expect(await office.call(messagingApi.listConversations, {})).toMatchObject({
     items: [{ shift: { id: shiftId }, providerName: 'Hana Sample', isBooked: false, lastMessageBody: null }],
   });
+});
+
+test('a filled shift lists only its booked conversation and those with a message', async ({
+  server,
+  office,
+  provider,
+  shiftId,
+}) => {
+  const [silentApplicant, writingApplicant] = [await server.createProvider(), await server.createProvider()];
+  await applyToShift(silentApplicant, shiftId);
+  await applyToShift(writingApplicant, shiftId);
+  const conversationId = await getConversationId(writingApplicant, shiftId);
+  await writingApplicant.call(messagingApi.sendMessage, { conversationId, body: 'Is there parking?' });
+
+  await bookShift(office, provider, shiftId);
+
+  const { items } = await office.call(messagingApi.listConversations, {});
+  expect(new Set(items.map(({ providerId }) => providerId))).toEqual(new Set([provider.id, writingApplicant.id]));
 });
 
 test('both sides see a phone number masked', async ({ office, provider }) => {

@@ -7,6 +7,13 @@ import { loadPage } from '../../core/paging';
 import { defineRoute, type RequestContext } from '../../core/route';
 import { selectShiftSummaries, toShiftSummary } from '../../views/shift-summary';
 
+const IS_BOOKED = sql<boolean>`bookings.provider_id IS NOT DISTINCT FROM conversations.provider_id`;
+
+/** Once a shift has closed, the empty conversations of those who were not booked would bury the others. */
+const IS_LISTED = sql<boolean>`conversations.is_listed AND (
+  shifts.status = 'open' OR ${IS_BOOKED} OR EXISTS (SELECT FROM messages WHERE conversation_id = conversations.id)
+)`;
+
 function loadConversationPage(
   { db, actor, now }: RequestContext<'party'>,
   filter: Expression<boolean>,
@@ -20,7 +27,7 @@ function loadConversationPage(
       'conversations.providerId',
       'conversations.lastActivityAt',
       'providers.fullName as providerName',
-      sql<boolean>`bookings.provider_id IS NOT DISTINCT FROM conversations.provider_id`.as('isBooked'),
+      IS_BOOKED.as('isBooked'),
       sql<boolean>`EXISTS (
         SELECT FROM unread_conversations WHERE conversation_id = conversations.id AND user_id = ${actor.userId}
       )`.as('isUnread'),
@@ -39,7 +46,7 @@ function loadConversationPage(
 }
 
 export const listConversations = defineRoute(messagingApi.listConversations, (context, { cursor }) =>
-  loadConversationPage(context, sql`conversations.is_listed`, cursor),
+  loadConversationPage(context, IS_LISTED, cursor),
 );
 
 export const getConversation = defineRoute(messagingApi.getConversation, async (context, { conversationId }) => {
