@@ -8,16 +8,14 @@ import { termsSchema } from '../shifts/terms';
 
 const receivedApplicationSchema = z.object({
   applicationId: z.string(),
+  conversationId: z.string(),
   isCounter: z.boolean(),
   terms: termsSchema,
   /** The arrival time has passed since the provider applied, so they must apply again. */
   hasLapsed: z.boolean(),
 });
 
-const applicantSchema = receivedApplicationSchema.extend({
-  provider: providerSummarySchema,
-  conversationId: z.string(),
-});
+const applicantSchema = receivedApplicationSchema.extend({ provider: providerSummarySchema });
 
 export type Applicant = z.infer<typeof applicantSchema>;
 

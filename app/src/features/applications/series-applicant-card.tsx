@@ -8,6 +8,7 @@ import { Button } from '../../ui/button';
 import { Card, Row, Stack } from '../../ui/layout';
 import { Hint, Text } from '../../ui/text';
 import { useDisclosure } from '../../ui/use-disclosure';
+import { MessageButton } from '../provider-cards/message-button';
 import { ProviderLink } from '../provider-cards/provider-identity';
 import type { ChecklistDate } from '../shift-cards/date-checklist';
 import { DateSelectionSheet } from '../shift-cards/date-selection-sheet';
@@ -52,14 +53,15 @@ export function SeriesApplicantCard({
   return (
     <Card role="group" aria-label={provider.fullName}>
       <ProviderLink provider={provider} branchId={branchId} />
-      <Row isSpread>
-        <Stack gap={0} isFlexible>
-          <Text variant="small" isStrong>
-            Covers {applications.length} of {formatCount(openCount, 'date')}
-          </Text>
-          <Hint>{counterCount > 0 ? `Counter for ${formatCount(counterCount, 'date')}` : 'At the posted terms'}</Hint>
-        </Stack>
+      <Stack gap={0}>
+        <Text variant="small" isStrong>
+          Covers {applications.length} of {formatCount(openCount, 'date')}
+        </Text>
+        <Hint>{counterCount > 0 ? `Counter for ${formatCount(counterCount, 'date')}` : 'At the posted terms'}</Hint>
+      </Stack>
+      <Row isWrapping>
         <Button isCompact label="Review dates" onPress={sheet.open} />
+        <MessageButton conversationId={applications[0]?.conversationId ?? null} />
       </Row>
       {sheet.isOpen && (
         <DateSelectionSheet

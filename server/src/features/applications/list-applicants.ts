@@ -15,6 +15,8 @@ import { isBlockedPair } from '../../views/provider-conditions';
 import { loadProviderSummaries } from '../../views/provider-summary';
 import { isShiftOpen } from '../../views/shift-status';
 
+type ApplicationRow = Row<'applications'> & { conversationId: string };
+
 /** The unanswered applications that the office may see. */
 export function selectReceivedApplications(
   db: Database,
@@ -26,13 +28,27 @@ export function selectReceivedApplications(
     .where((eb) => eb.not(isBlockedPair(eb.ref('applications.providerId'), officeId)));
 }
 
+function joinConversations(
+  applications: SelectQueryBuilder<DB, 'applications', object>,
+): SelectQueryBuilder<DB, 'applications' | 'conversations', ApplicationRow> {
+  return applications
+    .innerJoin('conversations', (join) =>
+      join
+        .onRef('conversations.shiftId', '=', 'applications.shiftId')
+        .onRef('conversations.providerId', '=', 'applications.providerId'),
+    )
+    .selectAll('applications')
+    .select('conversations.id as conversationId');
+}
+
 function toReceivedApplication(
-  application: Row<'applications'>,
+  application: ApplicationRow,
   shift: Row<'shifts'>,
   now: Date,
-): Omit<Applicant, 'provider' | 'conversationId'> {
+): Omit<Applicant, 'provider'> {
   return {
     applicationId: application.id,
+    conversationId: application.conversationId,
     isCounter: application.status === 'countered',
     terms: applyOffer(shift, application),
     hasLapsed: hasApplicationLapsed(application, shift, now),
@@ -43,15 +59,11 @@ export const listApplicants = defineRoute(
   applicationsApi.listApplicants,
   async ({ db, actor, now }, { shiftId, cursor }) => {
     const shift = await loadOwnShift(db, actor, shiftId);
-    const query = selectReceivedApplications(db, actor.officeId)
-      .innerJoin('conversations', (join) =>
-        join
-          .onRef('conversations.shiftId', '=', 'applications.shiftId')
-          .onRef('conversations.providerId', '=', 'applications.providerId'),
-      )
-      .selectAll('applications')
-      .select('conversations.id as conversationId')
-      .where('applications.shiftId', '=', shiftId);
+    const query = joinConversations(selectReceivedApplications(db, actor.officeId)).where(
+      'applications.shiftId',
+      '=',
+      shiftId,
+    );
     const rows = await paginateQuery(query, {
       columns: ['appliedAt', 'applications.id'],
       direction: 'asc',
@@ -90,7 +102,7 @@ export const listSeriesApplicants = defineRoute(
     if (!firstShift) return [];
 
     const received = selectReceivedApplications(db, actor.officeId).where(
-      'shiftId',
+      'applications.shiftId',
       'in',
       shifts.map(({ id }) => id),
     );
@@ -101,9 +113,8 @@ export const listSeriesApplicants = defineRoute(
       .limit(PAGE_SIZE)
       .execute();
     const providerIds = ranking.map(({ providerId }) => providerId);
-    const applications = await received
-      .selectAll()
-      .where('providerId', '=', sql<string>`ANY(${providerIds})`)
+    const applications = await joinConversations(received)
+      .where('applications.providerId', '=', sql<string>`ANY(${providerIds})`)
       .execute();
     const applicationsByKey = new Map(
       applications.map((application) => [application.providerId + application.shiftId, application]),
