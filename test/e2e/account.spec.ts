@@ -85,3 +85,17 @@ test('deleting an account lists what will happen, takes the password and signs o
   await expect(getButton(page, "I'm a professional")).toBeVisible();
   await expect(signIn(server, provider.email)).rejects.toThrow(/password/i);
 });
+
+test('closing a sheet with typed text asks first', async ({ provider, openApp }) => {
+  const page = await openApp(provider, '/profile');
+  await getButton(page, /^Check-in/).click();
+  await getField(page, 'Tell us more').fill('More shifts in Round Rock');
+
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Keep editing').click();
+  await expect(getField(page, 'Tell us more')).toHaveValue('More shifts in Round Rock');
+
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Discard').click();
+  await expect(getSheet(page)).toBeHidden();
+});

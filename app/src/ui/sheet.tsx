@@ -1,13 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useId, type ReactNode } from 'react';
+import { useEffect, useId, useState, type ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { Keyboard } from '../platform/keyboard';
-import { IconButton } from './button';
+import { Button, IconButton } from './button';
 import { Row, Stack } from './layout';
 import { OfflineBanner } from './offline-banner';
-import { Heading } from './text';
+import { Heading, Text } from './text';
 import { useColors, useIsWide } from './theme';
 import { ToastView } from './toast-view';
 
@@ -28,6 +28,8 @@ export interface SheetProps {
   onClose: () => void;
   /** Stays visible below the scrolling content. */
   footer?: ReactNode;
+  /** Closing then asks first. */
+  hasUnsavedChanges?: boolean;
   children: ReactNode;
 }
 
@@ -37,11 +39,28 @@ export function Sheet(props: SheetProps): ReactNode {
   return useIsFocused() && <SheetModal {...props} />;
 }
 
-function SheetModal({ title, onClose, footer, children }: SheetProps): ReactNode {
+function DiscardPrompt({ onKeep, onDiscard }: { onKeep: () => void; onDiscard: () => void }): ReactNode {
+  return (
+    <>
+      <Text role="alert" isStrong>
+        Discard what you entered?
+      </Text>
+      <Row>
+        <Button variant="danger" label="Discard" onPress={onDiscard} />
+        <Button label="Keep editing" onPress={onKeep} style={{ flex: 1 }} />
+      </Row>
+    </>
+  );
+}
+
+function SheetModal({ title, onClose, footer, hasUnsavedChanges, children }: SheetProps): ReactNode {
   const colors = useColors();
   const isWide = useIsWide();
   const insets = useSafeAreaInsets();
   const isFrontmost = useIsFrontmostSheet();
+  const [isPrompting, setIsPrompting] = useState(false);
+  const requestClose = hasUnsavedChanges ? () => setIsPrompting(true) : onClose;
+  const shownFooter = isPrompting ? <DiscardPrompt onKeep={() => setIsPrompting(false)} onDiscard={onClose} /> : footer;
   return (
     <Modal
       transparent
@@ -50,7 +69,7 @@ function SheetModal({ title, onClose, footer, children }: SheetProps): ReactNode
       animationType="fade"
       supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={requestClose}
     >
       <Keyboard.AvoidingView
         style={[
@@ -64,7 +83,7 @@ function SheetModal({ title, onClose, footer, children }: SheetProps): ReactNode
       >
         <Stack
           gap={0}
-          onAccessibilityEscape={onClose}
+          onAccessibilityEscape={requestClose}
           style={[
             styles.panel,
             isWide ? [styles.dialog, { marginBottom: insets.bottom + 24 }] : { paddingBottom: insets.bottom },
@@ -73,15 +92,15 @@ function SheetModal({ title, onClose, footer, children }: SheetProps): ReactNode
         >
           <Row isSpread style={styles.header}>
             <Heading variant="heading">{title}</Heading>
-            <IconButton label="Close" icon="close" color="muted" onPress={onClose} />
+            <IconButton label="Close" icon="close" color="muted" onPress={requestClose} />
           </Row>
           <Keyboard.ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <OfflineBanner />
             {children}
           </Keyboard.ScrollView>
-          {footer ? <Stack style={styles.content}>{footer}</Stack> : null}
+          {shownFooter ? <Stack style={styles.content}>{shownFooter}</Stack> : null}
         </Stack>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable aria-hidden tabIndex={-1} onPress={requestClose} style={StyleSheet.absoluteFill} />
       </Keyboard.AvoidingView>
       {isFrontmost && <ToastView />}
     </Modal>

@@ -63,7 +63,7 @@ export function AccountSections(): ReactNode {
         />
       </ListCard>
       <LeaveAccountCard />
-      <CheckInSheet sheet={checkIn} />
+      {checkIn.isOpen && <CheckInSheet onClose={checkIn.close} />}
     </>
   );
 }

@@ -33,7 +33,7 @@ export function BookingPanel({
       {booking.status === 'completed' && (
         <RatingCard booking={booking} counterpartName={counterpartName} afterTopRating={afterTopRating} />
       )}
-      {booking.actions.includes('reportProblem') && <ReportProblemButton key={bookingId} bookingId={bookingId} />}
+      {booking.actions.includes('reportProblem') && <ReportProblemButton bookingId={bookingId} />}
     </>
   );
 }

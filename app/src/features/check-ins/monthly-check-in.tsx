@@ -33,5 +33,5 @@ export function MonthlyCheckIn(): ReactNode {
     if (shouldClaim) claimPrompt();
   }, [shouldClaim]);
 
-  return <CheckInSheet sheet={sheet} />;
+  return sheet.isOpen && <CheckInSheet onClose={sheet.close} />;
 }

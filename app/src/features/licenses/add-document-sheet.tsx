@@ -5,10 +5,9 @@ import type { ReactNode } from 'react';
 import { useCommand } from '../../core/use-command';
 import { toOptions } from '../../ui/chip';
 import { ChipsField } from '../../ui/form/choice-fields';
-import { SubmitButton } from '../../ui/form/submit-button';
+import { FormSheet } from '../../ui/form/form-sheet';
 import { DateField } from '../../ui/form/typed-fields';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
-import { Sheet } from '../../ui/sheet';
 import { UploadsField } from '../uploads/uploads-field';
 import { DOCUMENT_KIND_LABELS } from './license-text';
 
@@ -22,10 +21,10 @@ export function AddDocumentSheet({ onClose }: { onClose: () => void }): ReactNod
     onSubmit: add.submit,
   });
   return (
-    <Sheet title="Add a document" onClose={onClose} footer={<SubmitButton form={form} label="Save document" />}>
+    <FormSheet title="Add a document" form={form} submitLabel="Save document" onClose={onClose}>
       <ChipsField form={form} name="kind" label="Kind" options={toOptions(DOCUMENT_KIND_LABELS)} />
       <DateField form={form} name="expiresOn" label="Expiry date" hint="Leave it empty if there is none." />
       <UploadsField form={form} name="uploadIds" label="File" kind="documents" maxCount={MAX_DOCUMENT_FILES} />
-    </Sheet>
+    </FormSheet>
   );
 }

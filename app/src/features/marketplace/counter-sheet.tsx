@@ -9,12 +9,11 @@ import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { useCommand } from '../../core/use-command';
 import { FieldRow } from '../../ui/form/field-row';
-import { SubmitButton } from '../../ui/form/submit-button';
+import { FormSheet } from '../../ui/form/form-sheet';
 import { TimeField, anchorToStart } from '../../ui/form/time-field';
 import { RateField } from '../../ui/form/typed-fields';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
 import { Card } from '../../ui/layout';
-import { Sheet } from '../../ui/sheet';
 import { Hint, Text } from '../../ui/text';
 import { RateRangeHint } from '../shift-cards/rate-range-hint';
 
@@ -57,7 +56,7 @@ export function CounterSheet({ shift, onClose }: { shift: ProviderShiftDetail; o
   });
   const { startTime } = form.values;
   return (
-    <Sheet title="Counter" onClose={onClose} footer={<SubmitButton form={form} label="Send counter" />}>
+    <FormSheet title="Counter" form={form} submitLabel="Send counter" onClose={onClose}>
       <Hint>
         Posted: {formatOffer(posted)} ({formatDayTotal(posted)})
       </Hint>
@@ -68,6 +67,6 @@ export function CounterSheet({ shift, onClose }: { shift: ProviderShiftDetail; o
         <TimeField form={form} name="endTime" label="End" anchor={anchorToStart('after', startTime)} />
       </FieldRow>
       <CounterSummary posted={posted} counter={createCounterSchema(posted, startTime).safeParse(form.values).data} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -9,31 +9,14 @@ import { useSchemaForm } from '../../ui/form/use-schema-form';
 import { ListCard, ListRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
+import { useDisclosure } from '../../ui/use-disclosure';
 
-interface StepProps {
+interface Counterpart {
   counterpartId: string;
-  onDone: () => void;
+  name: string;
 }
 
-function ReportStep({ counterpartId, onDone }: StepProps): ReactNode {
-  const report = useCommand(moderationApi.reportCounterpart, {
-    successMessage: 'Thank you. Our team will look into it',
-    onSuccess: onDone,
-  });
-  const form = useSchemaForm({
-    defaultValues: { counterpartId, body: '' },
-    schema: moderationApi.reportCounterpart.input,
-    onSubmit: report.submit,
-  });
-  return (
-    <>
-      <TextField form={form} name="body" label="What happened?" hint="Only our team reads this." multiline />
-      <SubmitButton form={form} label="Send report" />
-    </>
-  );
-}
-
-function BlockStep({ counterpartId, onDone }: StepProps): ReactNode {
+function BlockStep({ counterpartId, onDone }: { counterpartId: string; onDone: () => void }): ReactNode {
   const navigation = useAppNavigation();
   const block = useCommand(moderationApi.blockCounterpart, {
     successMessage: 'Blocked',
@@ -51,25 +34,45 @@ function BlockStep({ counterpartId, onDone }: StepProps): ReactNode {
   );
 }
 
+/** The steps share one sheet, because iOS cannot present a modal while another is being dismissed. */
+function ModerationSheet({ counterpartId, name, onClose }: Counterpart & { onClose: () => void }): ReactNode {
+  const [step, setStep] = useState<'menu' | 'report' | 'block'>('menu');
+  const report = useCommand(moderationApi.reportCounterpart, {
+    successMessage: 'Thank you. Our team will look into it',
+    onSuccess: onClose,
+  });
+  const form = useSchemaForm({
+    defaultValues: { counterpartId, body: '' },
+    schema: moderationApi.reportCounterpart.input,
+    onSubmit: report.submit,
+  });
+  const title = { menu: name, report: `Report ${name}`, block: `Block ${name}?` }[step];
+  return (
+    <Sheet title={title} hasUnsavedChanges={form.hasUnsavedChanges} onClose={onClose}>
+      {step === 'menu' && (
+        <ListCard>
+          <ListRow icon="flag" label="Report" onPress={() => setStep('report')} />
+          <ListRow icon="block" color="danger" label="Block" onPress={() => setStep('block')} />
+        </ListCard>
+      )}
+      {step === 'report' && (
+        <>
+          <TextField form={form} name="body" label="What happened?" hint="Only our team reads this." multiline />
+          <SubmitButton form={form} label="Send report" />
+        </>
+      )}
+      {step === 'block' && <BlockStep counterpartId={counterpartId} onDone={onClose} />}
+    </Sheet>
+  );
+}
+
 /** Report or block the other side. */
-export function ModerationMenu({ counterpartId, name }: { counterpartId: string; name: string }): ReactNode {
-  const [step, setStep] = useState<'menu' | 'report' | 'block' | null>(null);
-  const closeSheet = (): void => setStep(null);
+export function ModerationMenu(counterpart: Counterpart): ReactNode {
+  const sheet = useDisclosure();
   return (
     <>
-      <IconButton icon="more" label="Report or block" color="muted" onPress={() => setStep('menu')} />
-      {step && (
-        <Sheet title={{ menu: name, report: `Report ${name}`, block: `Block ${name}?` }[step]} onClose={closeSheet}>
-          {step === 'menu' && (
-            <ListCard>
-              <ListRow icon="flag" label="Report" onPress={() => setStep('report')} />
-              <ListRow icon="block" color="danger" label="Block" onPress={() => setStep('block')} />
-            </ListCard>
-          )}
-          {step === 'report' && <ReportStep counterpartId={counterpartId} onDone={closeSheet} />}
-          {step === 'block' && <BlockStep counterpartId={counterpartId} onDone={closeSheet} />}
-        </Sheet>
-      )}
+      <IconButton icon="more" label="Report or block" color="muted" onPress={sheet.open} />
+      {sheet.isOpen && <ModerationSheet {...counterpart} onClose={sheet.close} />}
     </>
   );
 }
