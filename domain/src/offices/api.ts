@@ -40,6 +40,7 @@ export type BranchInput = z.infer<typeof branchInputSchema>;
 
 export const cancellationCountsSchema = z.object({ openShiftCount: z.number(), bookingCount: z.number() });
 
+const officeNameSchema = createRequiredTextSchema(100, "Enter your practice's name.");
 const branchIdInput = z.object({ branchId: idSchema });
 
 export const officesApi = {
@@ -48,7 +49,7 @@ export const officesApi = {
     path: '/office',
     summary: 'Create the practice and its first branch during sign-up',
     access: 'anyOwner',
-    input: branchInputSchema.extend({ officeName: createRequiredTextSchema(100, "Enter your practice's name.") }),
+    input: branchInputSchema.extend({ officeName: officeNameSchema }),
     output: z.object({ officeId: z.string(), branchId: z.string() }),
   }),
   getOffice: defineEndpoint({
@@ -58,6 +59,14 @@ export const officesApi = {
     access: 'office',
     input: noInput,
     output: officeSchema,
+  }),
+  renameOffice: defineEndpoint({
+    method: 'PUT',
+    path: '/office/name',
+    summary: "Change the practice's name",
+    access: 'owner',
+    input: z.object({ name: officeNameSchema }),
+    output: noOutput,
   }),
   lookUpZip: defineEndpoint({
     method: 'GET',

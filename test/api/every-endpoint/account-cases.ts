@@ -92,6 +92,7 @@ export const ACCOUNT_CASES = [
   }),
   defineCase(officesApi.getOffice, ANY_OFFICE),
   defineCase(officesApi.lookUpZip, ANY_ACTIVE_USER, () => ({ zip: '78701' })),
+  defineCase(officesApi.renameOffice, ANY_OWNER, () => ({ name: 'Lakeside Dental' })),
   defineCase(officesApi.addBranch, ANY_OWNER, () => branch),
   defineCase(officesApi.editBranch, OWNER, () => branch),
   defineCase(officesApi.previewBranchDeletion, OWNER),

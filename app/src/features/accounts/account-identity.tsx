@@ -4,7 +4,13 @@ import { Avatar } from '../../ui/avatar';
 import { Row, Stack } from '../../ui/layout';
 import { Hint, Text } from '../../ui/text';
 
-export function AccountIdentity({ name, roleLabel }: { name: string; roleLabel: string }): ReactNode {
+interface AccountIdentityProps {
+  name: string;
+  roleLabel: string;
+  action?: ReactNode;
+}
+
+export function AccountIdentity({ name, roleLabel, action }: AccountIdentityProps): ReactNode {
   return (
     <Row gap={12}>
       <Avatar name={name} />
@@ -14,6 +20,7 @@ export function AccountIdentity({ name, roleLabel }: { name: string; roleLabel: 
           {roleLabel} · {useCurrentUser().email}
         </Hint>
       </Stack>
+      {action}
     </Row>
   );
 }

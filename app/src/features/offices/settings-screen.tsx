@@ -10,6 +10,7 @@ import { QueryView } from '../../ui/query-view';
 import { Hint, SectionTitle } from '../../ui/text';
 import { AccountIdentity } from '../accounts/account-identity';
 import { AccountTab } from '../accounts/account-tab';
+import { RenameOfficeButton } from './rename-office-button';
 
 function BranchList({ branches, isEditable }: { branches: Branch[]; isEditable: boolean }): ReactNode {
   const navigation = useAppNavigation();
@@ -53,7 +54,11 @@ export function SettingsScreen(): ReactNode {
   const query = useApiQuery(officesApi.getOffice, {});
   const summary = query.data && (
     <Card>
-      <AccountIdentity name={query.data.name} roleLabel={isOwner ? 'Owner' : 'Delegate'} />
+      <AccountIdentity
+        name={query.data.name}
+        roleLabel={isOwner ? 'Owner' : 'Delegate'}
+        action={isOwner && <RenameOfficeButton name={query.data.name} />}
+      />
     </Card>
   );
   return (

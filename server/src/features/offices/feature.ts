@@ -5,7 +5,17 @@ import { deleteBranch, previewBranchDeletion } from './delete-branch';
 import { editBranch } from './edit-branch';
 import { getOffice } from './get-office';
 import { lookUpZip } from './look-up-zip';
+import { renameOffice } from './rename-office';
 
 export const officesFeature: Feature = {
-  routes: [createOffice, getOffice, lookUpZip, addBranch, editBranch, previewBranchDeletion, deleteBranch],
+  routes: [
+    createOffice,
+    getOffice,
+    renameOffice,
+    lookUpZip,
+    addBranch,
+    editBranch,
+    previewBranchDeletion,
+    deleteBranch,
+  ],
 };
