@@ -8,7 +8,7 @@ if (!apiUrl) throw new Error("a phone build needs EXPO_PUBLIC_API_URL, the serve
 
 export const environment: Environment = {
   apiUrl,
-  sendsOnEnter: false,
+  hasHardwareKeyboard: false,
   setUp() {
     // By default NetInfo probes a Google address.
     NetInfo.configure({ reachabilityUrl: `${apiUrl}/healthz`, reachabilityTest: () => Promise.resolve(true) });

@@ -21,7 +21,7 @@ function pressOnSpace(event: KeyboardEvent): void {
 
 export const environment: Environment = {
   apiUrl: process.env.EXPO_PUBLIC_API_URL ?? location.origin,
-  sendsOnEnter: matchMedia('(hover: hover)').matches,
+  hasHardwareKeyboard: matchMedia('(hover: hover)').matches,
   setUp() {
     onlineManager.setOnline(navigator.onLine);
     document.fonts.add(new FontFace('Inter', `url("${interUrl}")`, { weight: '100 900', display: 'swap' }));

@@ -20,8 +20,8 @@ export interface Environment {
   apiUrl: string;
   /** Call once, before the first render. */
   setUp: () => void;
-  /** Whether Enter in the message composer sends instead of starting a new line. */
-  sendsOnEnter: boolean;
+  /** Assumed where there is a mouse. Enter then sends a message or submits a form. */
+  hasHardwareKeyboard: boolean;
 }
 
 export interface KeyboardComponents {

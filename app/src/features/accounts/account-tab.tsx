@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Stack } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
+import { Columns } from '../../ui/split-layout';
 import { useIsSplit } from '../../ui/theme';
 import { BellButton } from '../notifications/bell-button';
 import { PushDeniedBanner } from '../notifications/push-denied-banner';
@@ -20,12 +20,7 @@ export function AccountTab({ title, summary, children }: AccountTabProps): React
     <Screen isRoot title={title} width={isSplit ? 'full' : 'readable'} headerActions={<BellButton />}>
       <PushDeniedBanner />
       {summary}
-      <Stack gap={isSplit ? 24 : 12} style={isSplit && { flexDirection: 'row' }}>
-        <Stack isFlexible={isSplit}>{children}</Stack>
-        <Stack isFlexible={isSplit}>
-          <AccountSections />
-        </Stack>
-      </Stack>
+      <Columns isSplit={isSplit} left={children} right={<AccountSections />} />
     </Screen>
   );
 }

@@ -5,11 +5,11 @@ import { formatRating } from '@dental-shifts/domain/ratings/rating-summary';
 import { ROLE_LABELS } from '@dental-shifts/domain/roles';
 import type { ReactNode } from 'react';
 import { Avatar } from '../../ui/avatar';
+import { FactGrid } from '../../ui/fact-grid';
 import { Card, Divider, Row, Stack } from '../../ui/layout';
 import { Hint, Text } from '../../ui/text';
 import { FavoriteButton } from '../provider-cards/favorite-button';
 import { ProviderBadges } from '../provider-cards/provider-identity';
-import { FactGrid } from '../shift-cards/fact-grid';
 
 export function ProfileCard({ provider }: { provider: ProviderSummary }): ReactNode {
   const { fullName, role, rating, reliability, completedShiftCount, experienceYears, skills, software } = provider;

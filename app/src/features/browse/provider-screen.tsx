@@ -5,10 +5,10 @@ import type { ScreenProps } from '../../core/navigation';
 import { useApiQuery } from '../../core/queries';
 import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
+import { Columns, DetailPane, ScrollColumn } from '../../ui/split-layout';
 import { useIsSplit } from '../../ui/theme';
 import { ModerationMenu } from '../moderation/moderation-menu';
 import { PingableShifts } from '../pings/pingable-shifts';
-import { Columns, DetailPane, ScrollColumn } from '../shifts/split-layout';
 import { ProfileCard } from './profile-card';
 
 export function ProviderScreen({ route }: ScreenProps<'Provider'>): ReactNode {

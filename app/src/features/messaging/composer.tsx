@@ -36,8 +36,8 @@ export function Composer({ conversationId }: { conversationId: string }): ReactN
           placeholder={isOnline ? 'Message' : OFFLINE_MESSAGE}
           value={draft}
           onChangeText={setDraft}
-          multiline={!environment.sendsOnEnter}
-          onSubmitEditing={environment.sendsOnEnter ? sendDraft : undefined}
+          multiline={!environment.hasHardwareKeyboard}
+          onSubmitEditing={environment.hasHardwareKeyboard ? sendDraft : undefined}
           // eslint-disable-next-line @typescript-eslint/no-deprecated -- react-native-web has no submitBehavior.
           blurOnSubmit={false}
           boxStyle={styles.inputBox}

@@ -11,9 +11,9 @@ import { DatesField, SwitchField } from '../../ui/form/choice-fields';
 import { FormScreen, LoadedScreen } from '../../ui/form/form-screen';
 import { RateField } from '../../ui/form/typed-fields';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
+import { WeekdaysField } from '../../ui/form/weekdays-field';
 import { ListCard } from '../../ui/list-row';
 import { Text } from '../../ui/text';
-import { WeekdaysField } from './weekdays-field';
 
 const TITLE = 'Availability and alerts';
 const availabilityFormSchema = providersApi.setAvailability.input.extend({ minRateCents: allowBlank(rateInput) });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Stack } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
+import { Columns } from '../../ui/split-layout';
 import { useIsSplit } from '../../ui/theme';
 import { BellButton } from '../notifications/bell-button';
 import { RewardsCard } from '../rewards/rewards-card';
@@ -9,21 +9,24 @@ import { ApplicationsSection, InvitationsSection, LaterShiftsSection, NextShiftS
 
 export function ScheduleScreen(): ReactNode {
   const isSplit = useIsSplit();
+  const month = (
+    <>
+      {!isSplit && <NextShiftSection />}
+      <ScheduleCalendar />
+      <RewardsCard />
+    </>
+  );
+  const lists = (
+    <>
+      {isSplit && <NextShiftSection />}
+      <InvitationsSection />
+      <ApplicationsSection />
+      <LaterShiftsSection />
+    </>
+  );
   return (
     <Screen isRoot title="My Schedule" width={isSplit ? 'full' : 'readable'} headerActions={<BellButton />}>
-      <Stack gap={isSplit ? 24 : 12} style={isSplit && { flexDirection: 'row' }}>
-        <Stack isFlexible={isSplit}>
-          {!isSplit && <NextShiftSection />}
-          <ScheduleCalendar />
-          <RewardsCard />
-        </Stack>
-        <Stack isFlexible={isSplit}>
-          {isSplit && <NextShiftSection />}
-          <InvitationsSection />
-          <ApplicationsSection />
-          <LaterShiftsSection />
-        </Stack>
-      </Stack>
+      <Columns isSplit={isSplit} left={month} right={lists} />
     </Screen>
   );
 }

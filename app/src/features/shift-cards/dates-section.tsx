@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../core/navigation';
 import type { ButtonProps } from '../../ui/button';
 import { ListCard, ListRow } from '../../ui/list-row';
+import { SectionHeader } from '../../ui/section-header';
 import type { ChecklistDate } from './date-checklist';
-import { SectionHeader } from './section-header';
 
 interface DatesSectionProps {
   title: string;

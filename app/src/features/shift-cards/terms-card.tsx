@@ -3,9 +3,9 @@ import { formatMoney } from '@dental-shifts/domain/money';
 import { PAYROLL_LABELS, type ShiftSummary } from '@dental-shifts/domain/shifts/shift-summary';
 import { calculateTotalCents, formatPaidHours } from '@dental-shifts/domain/shifts/terms';
 import type { ReactNode } from 'react';
+import { FactGrid } from '../../ui/fact-grid';
 import { Card, Divider, Row } from '../../ui/layout';
 import { Hint, Text } from '../../ui/text';
-import { FactGrid } from './fact-grid';
 
 export function HourlyRate({ rateCents }: { rateCents: number }): ReactNode {
   return (

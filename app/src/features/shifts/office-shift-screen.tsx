@@ -7,12 +7,12 @@ import { useApiQuery } from '../../core/queries';
 import { Row, Stack } from '../../ui/layout';
 import { QueryView } from '../../ui/query-view';
 import { ListScreen, type FrameProps } from '../../ui/screen';
+import { DetailPane, ScrollColumn } from '../../ui/split-layout';
 import { useIsSplit, useIsWide } from '../../ui/theme';
 import { formatShiftDateAndHours } from '../shift-cards/format-shift-hours';
 import { EditShiftButton } from './edit-shift-button';
 import { OfficeShiftDetails } from './office-shift-details';
 import { ShiftStaffing } from './shift-staffing';
-import { DetailPane, ScrollColumn } from './split-layout';
 
 function renderOneColumn(shift: OfficeShiftDetail): ReactNode {
   return <ShiftStaffing shift={shift} footer={<OfficeShiftDetails shift={shift} />} />;

@@ -11,10 +11,10 @@ import { FormError } from '../../ui/form/submit-button';
 import type { Form } from '../../ui/form/use-schema-form';
 import { Row, Stack } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
+import { Columns } from '../../ui/split-layout';
 import { Hint, Text } from '../../ui/text';
 import { useIsSplit } from '../../ui/theme';
 import { createTermsSchema, type PostingValues } from './posting-values';
-import { Columns } from './split-layout';
 import { TermsFields } from './terms-fields';
 
 function PostingFooter({ form, submitLabel }: Pick<PostingFormProps, 'form' | 'submitLabel'>): ReactNode {

@@ -5,8 +5,8 @@ import type { ReactNode } from 'react';
 import { useApiQuery } from '../../core/queries';
 import { Notice } from '../../ui/notice';
 import { QueryView } from '../../ui/query-view';
+import { SectionHeader } from '../../ui/section-header';
 import { SeriesApplicantCard } from '../applications/series-applicant-card';
-import { SectionHeader } from '../shift-cards/section-header';
 import { useBatchReport } from '../shift-cards/use-batch-report';
 import { SuggestionsLink } from './suggestions-link';
 

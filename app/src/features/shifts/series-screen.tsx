@@ -6,10 +6,10 @@ import { useApiQuery } from '../../core/queries';
 import { EmptyState } from '../../ui/empty-state';
 import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
+import { Columns, DetailPane, ScrollColumn } from '../../ui/split-layout';
 import { useIsSplit } from '../../ui/theme';
 import { SeriesApplicants } from './series-applicants';
 import { SeriesDates } from './series-dates';
-import { Columns, DetailPane, ScrollColumn } from './split-layout';
 
 function listOpenShifts(shifts: OfficeShift[]): OfficeShift[] {
   return shifts.filter(({ status }) => status === 'open');

@@ -5,11 +5,11 @@ import type { ReactNode } from 'react';
 import { usePagedQuery } from '../../core/queries';
 import { Notice } from '../../ui/notice';
 import { PagedList } from '../../ui/paged-list';
+import { ScrollColumn } from '../../ui/split-layout';
 import { ApplicantCard } from '../applications/applicant-card';
 import { SeriesLink } from '../shift-cards/series-link';
 import { BookingCards } from './booking-cards';
 import { PostAgainButton } from './post-again-button';
-import { ScrollColumn } from './split-layout';
 import { SuggestionsLink } from './suggestions-link';
 
 interface ShiftStaffingProps {

@@ -24,7 +24,7 @@ export function TextField<Values>({
 }: TextFieldProps<Values>): ReactNode {
   const [field, inputRef] = useFormField<Values, string, TextInput>({ form, name });
   // On a touch keyboard Return also closes the keyboard, and must not submit before `formatText` has shown its result.
-  const submitsOnReturn = !inputProps.multiline && (environment.sendsOnEnter || !formatText);
+  const submitsOnReturn = !inputProps.multiline && (environment.hasHardwareKeyboard || !formatText);
 
   function handleChange(text: string): void {
     field.setValue(text);

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { Button, type ButtonProps } from '../../ui/button';
-import { Row } from '../../ui/layout';
-import { Heading } from '../../ui/text';
-import { MIN_TOUCH_SIZE } from '../../ui/theme';
+import { Button, type ButtonProps } from './button';
+import { Row } from './layout';
+import { Heading } from './text';
+import { MIN_TOUCH_SIZE } from './theme';
 
 /** As tall without `action` as with it, so that neighboring columns line up. */
 export function SectionHeader({ title, action }: { title: string; action?: ButtonProps }): ReactNode {

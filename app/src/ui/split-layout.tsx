@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { Row, Stack } from '../../ui/layout';
-import { ScrollArea, type FrameProps } from '../../ui/screen';
-import { Heading, Hint } from '../../ui/text';
-import { MIN_TOUCH_SIZE } from '../../ui/theme';
+import { Row, Stack } from './layout';
+import { ScrollArea, type FrameProps } from './screen';
+import { Heading, Hint } from './text';
+import { MIN_TOUCH_SIZE } from './theme';
 
 interface DetailPaneProps extends Pick<FrameProps, 'title' | 'subtitle' | 'headerActions' | 'children'> {
   /** The region's accessible name. */

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Row, Stack } from '../../ui/layout';
-import { Hint, Text } from '../../ui/text';
+import { Row, Stack } from './layout';
+import { Hint, Text } from './text';
 
 /** Short labeled values in two columns. An empty value is left out. */
 export function FactGrid({ valuesByLabel }: { valuesByLabel: Record<string, string> }): ReactNode {

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import type { View } from 'react-native';
-import { toggleItem } from '../../ui/chip';
-import { WEEKDAY_OPTIONS } from '../../ui/form/choice-fields';
-import { FieldFrame, useFormField, type FieldProps } from '../../ui/form/field';
-import { OptionGrid } from '../../ui/form/option-grid';
+import { toggleItem } from '../chip';
+import { WEEKDAY_OPTIONS } from './choice-fields';
+import { FieldFrame, useFormField, type FieldProps } from './field';
+import { OptionGrid } from './option-grid';
 
 export function WeekdaysField<Values>(props: FieldProps<Values, number[]>): ReactNode {
   const [field] = useFormField<Values, number[], View>(props);
