@@ -2,10 +2,15 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
-import { RADIUS, useColors } from './theme';
+import { RADIUS, TONES, useColors, type Tone } from './theme';
 
-function Circle({ size = 44, children }: { size?: number; children: ReactNode }): ReactNode {
-  const backgroundColor = useColors().accentTint;
+interface CircleProps {
+  size?: number;
+  tone?: Tone;
+}
+
+function Circle({ size = 44, tone = 'accent', children }: CircleProps & { children: ReactNode }): ReactNode {
+  const backgroundColor = useColors()[TONES[tone].background];
   return (
     <View
       aria-hidden
@@ -24,20 +29,20 @@ function Circle({ size = 44, children }: { size?: number; children: ReactNode })
 }
 
 export function Avatar({ name }: { name: string }): ReactNode {
-  const initials = name.split(/\s+/, 2).map((word) => Array.from(word)[0]);
+  const [firstInitial, ...otherInitials] = name.split(/\s+/).map((word) => Array.from(word)[0]);
   return (
     <Circle>
       <Text color="accent" isStrong allowFontScaling={false}>
-        {initials.join('').toUpperCase()}
+        {[firstInitial, otherInitials.at(-1)].join('').toUpperCase()}
       </Text>
     </Circle>
   );
 }
 
-export function IconCircle({ icon, size = 44 }: { icon: IconName; size?: number }): ReactNode {
+export function IconCircle({ icon, size = 44, tone = 'accent' }: CircleProps & { icon: IconName }): ReactNode {
   return (
-    <Circle size={size}>
-      <Icon name={icon} size={size * 0.45} color="accent" />
+    <Circle size={size} tone={tone}>
+      <Icon name={icon} size={size * 0.45} color={TONES[tone].foreground} />
     </Circle>
   );
 }

@@ -2,19 +2,21 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useToastStore } from '../core/toasts';
+import { environment } from '../platform/environment';
 import { Icon } from './icon';
 import { Row } from './layout';
 import { Text } from './text';
-import { RADIUS, useColors } from './theme';
+import { RADIUS, useColors, useIsWide } from './theme';
 
-/** At the top, where neither the keyboard nor a footer can hide it. */
+/** At the top, where an on-screen keyboard cannot hide it. On a desktop it is above the footer, clear of the title. */
 export function ToastView(): ReactNode {
   const colors = useColors();
   const { top } = useSafeAreaInsets();
   const { toast } = useToastStore();
+  const position = useIsWide() && environment.hasHardwareKeyboard ? { bottom: 96 } : { top: top + 12 };
   const isError = toast?.tone === 'error';
   return (
-    <View role="status" style={[styles.region, { top: top + 12 }]}>
+    <View role="status" style={[styles.region, position]}>
       {toast && (
         <Row style={[styles.toast, { backgroundColor: isError ? colors.danger : colors.text }]}>
           <Icon name={isError ? 'alert' : 'check'} size={18} color="surface" />

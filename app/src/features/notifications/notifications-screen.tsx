@@ -33,12 +33,22 @@ const ICONS_BY_TYPE: Partial<Record<NotificationType, IconName>> = {
   ticketResolved: 'support',
 };
 
+const WARNING_TYPES: NotificationType[] = [
+  'bookingCancelled',
+  'problemReported',
+  'licenseRejected',
+  'licenseExpiring',
+  'licenseExpired',
+  'calendarSyncFailed',
+  'calendarDisconnected',
+];
+
 function NotificationCard({ notification, onPress }: { notification: Notification; onPress: () => void }): ReactNode {
   const { type, title, body, branchName, isRead, createdAt } = notification;
   return (
     <TouchableCard onPress={onPress}>
       <Row gap={12} align="flex-start">
-        <IconCircle icon={ICONS_BY_TYPE[type] ?? 'bell'} />
+        <IconCircle icon={ICONS_BY_TYPE[type] ?? 'bell'} tone={WARNING_TYPES.includes(type) ? 'warning' : 'accent'} />
         <Stack gap={4} isFlexible>
           <Row align="flex-start" isSpread>
             <Text isStrong={!isRead}>{title}</Text>

@@ -6,7 +6,9 @@ import type { ShiftSummary } from '@dental-shifts/domain/shifts/shift-summary';
 /** The hours in branch time, with the zone named when it is not the viewer's. */
 export function formatShiftHours({ terms, startsAt, timeZoneLabel }: ShiftSummary): string {
   const isViewerZone = formatDeviceTime(startsAt) === formatTime(terms.startTime);
-  return isViewerZone ? formatHours(terms) : `${formatHours(terms)} ${timeZoneLabel}`;
+  // No-break spaces, so that a narrow card does not wrap between a time and its AM or PM.
+  const hours = formatHours(terms).replace(/ (?=[AP]M)/g, '\u00a0');
+  return isViewerZone ? hours : `${hours} ${timeZoneLabel}`;
 }
 
 /** "Thu, Jan 7 · 8:00 AM – 5:00 PM". */
