@@ -1,5 +1,5 @@
 import { ApiError } from '@dental-shifts/domain/errors';
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { View, type DimensionValue } from 'react-native';
 import { useIsOnline } from '../core/use-is-online';
@@ -27,19 +27,21 @@ function Skeleton({ cardCount }: { cardCount: number }): ReactNode {
 }
 
 interface QueryViewProps<Data> {
-  query: Pick<UseQueryResult<Data>, 'data' | 'error'> & { refetch: () => unknown };
+  query: Pick<UseQueryResult<Data>, 'data' | 'error'>;
   skeletonCount?: number;
   children: (data: Data) => ReactNode;
 }
 
 /** Supplies the loading, offline and error states, so that no screen can forget one. */
 export function QueryView<Data>({
-  query: { data, error, refetch },
+  query: { data, error },
   skeletonCount = 3,
   children,
 }: QueryViewProps<Data>): ReactNode {
   const isOnline = useIsOnline();
-  const retry = { label: 'Retry', onPress: () => void refetch() };
+  const queryClient = useQueryClient();
+  // An outage fails the screen's other queries too, and some of them have no Retry of their own.
+  const retry = { label: 'Retry', onPress: () => void queryClient.refetchQueries({ type: 'active' }) };
 
   // Cached data must not outlive the right to see it.
   if (error instanceof ApiError && ['notFound', 'expired'].includes(error.code))
