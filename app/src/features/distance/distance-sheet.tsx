@@ -56,6 +56,15 @@ export function DistanceSheet({ onClose }: { onClose: () => void }): ReactNode {
         command={locationRequest}
         onPress={locationRequest.mutate}
       />
+      {profile && !origin.isHome && !profile.searchLocationLabel && (
+        <Button
+          variant="secondary"
+          icon="pin"
+          label="Use my home ZIP"
+          command={setLocation}
+          onPress={() => setLocation.run({ zip: profile.address.zip })}
+        />
+      )}
       <TextField
         form={form}
         name="zip"
