@@ -3,7 +3,7 @@ import { MAX_UPLOAD_BYTES } from '@dental-shifts/domain/uploads/api';
 import { screen, waitFor } from '@testing-library/react-native';
 import { backend } from './support/backend';
 import { Device } from './support/device';
-import { launchAsProvider, pressButton } from './support/steps';
+import { launchAsProvider, pressButton, signOut } from './support/steps';
 
 /** Includes bytes that are not UTF-8, which a body encoded as text would corrupt. */
 const PDF_CONTENT = Buffer.from('%PDF-1.4\n%\xE2\xE3\xCF\xD3\n%%EOF\n', 'latin1');
@@ -46,6 +46,22 @@ test('an uploaded PDF reaches the share sheet byte for byte', async () => {
   await waitFor(() =>
     expect(device.sharedFiles).toEqual([{ name: 'cpr_card.pdf', content: new Uint8Array(PDF_CONTENT) }]),
   );
+});
+
+test('signing out deletes the cached copy of a shared document', async () => {
+  const device = new Device();
+  device.pickerResult = [{ name: 'cpr.pdf', content: PDF_CONTENT }];
+  await openDocumentSheet(device);
+  await saveDocument('Choose a PDF', 'cpr.pdf');
+  await pressButton('cpr.pdf');
+  const { File, Paths } = jest.requireActual('expo-file-system');
+  const cachedCopy = new File(Paths.cache, 'downloads', 'cpr.pdf');
+  await waitFor(() => expect(cachedCopy.exists).toBe(true));
+
+  await pressButton('Back');
+  await signOut();
+
+  await waitFor(() => expect(cachedCopy.exists).toBe(false));
 });
 
 test('an oversized file is refused before it is sent', async () => {

@@ -2,6 +2,7 @@ import type { CurrentUser, Session } from '@dental-shifts/domain/auth/api';
 import { createContext, use } from 'react';
 import { create } from 'zustand';
 import { cacheStore } from '../platform/cache-store';
+import { localFiles } from '../platform/local-files';
 import { push } from '../platform/push';
 import { secretStores } from '../platform/secret-stores';
 import type { KeyValueStore } from '../platform/types';
@@ -56,7 +57,7 @@ export async function saveSession(session: StoredSession): Promise<void> {
   await getStore(session).setItem(SESSION_KEY, JSON.stringify(session));
 }
 
-/** Removes the account from this device: its session, its cache and its pushes. Needs no network. */
+/** Removes the account from this device: its session, cache, pushes and files. Needs no network. */
 export async function clearSession(): Promise<void> {
   const session = getSession();
   if (!session) return;
@@ -66,4 +67,5 @@ export async function clearSession(): Promise<void> {
   const stored = await readSession(getStore(session));
   if (stored?.token === session.token) await getStore(session).removeItem(SESSION_KEY);
   await Promise.all([cacheStore.removeItem(QUERY_CACHE_KEY), push.unregisterDevice()]);
+  localFiles.deleteCachedCopies?.();
 }

@@ -46,8 +46,12 @@ export interface FileSource {
 
 export type FileSources = Record<'documents' | 'screenshots', FileSource[]>;
 
-/** Hands a downloaded file to the user. */
-export type SaveFile = (fileName: string, response: Response) => Promise<void>;
+export interface LocalFiles {
+  /** Hands a downloaded file to the user. */
+  saveDownload: (fileName: string, response: Response) => Promise<void>;
+  /** Deletes the app's own copies of downloaded and picked documents. A browser keeps none. */
+  deleteCachedCopies?: () => void;
+}
 
 export interface DeviceLocation {
   /** Shows no prompt. Null unless permission was granted earlier. */

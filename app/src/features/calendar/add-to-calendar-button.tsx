@@ -5,7 +5,7 @@ import type { ViewStyle } from 'react-native';
 import { fetchApi } from '../../core/api';
 import { useApiQuery } from '../../core/queries';
 import { showErrorToast } from '../../core/toasts';
-import { saveFile } from '../../platform/save-file';
+import { localFiles } from '../../platform/local-files';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
 import { Sheet } from '../../ui/sheet';
@@ -20,7 +20,7 @@ export function AddToCalendarButton({ bookingId, style }: { bookingId: string; s
   const google = useConnectCalendar();
   const download = useMutation({
     mutationFn: async () =>
-      saveFile('dental-shift.ics', await fetchApi(calendarApi.downloadCalendarFile, { bookingId })),
+      localFiles.saveDownload('dental-shift.ics', await fetchApi(calendarApi.downloadCalendarFile, { bookingId })),
     onSuccess: sheet.close,
     onError: showErrorToast,
   });

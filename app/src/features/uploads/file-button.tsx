@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { fetchApi } from '../../core/api';
 import { showErrorToast } from '../../core/toasts';
 import { useIsOnline } from '../../core/use-is-online';
-import { saveFile } from '../../platform/save-file';
+import { localFiles } from '../../platform/local-files';
 import { Icon } from '../../ui/icon';
 import { Hint } from '../../ui/text';
 import { MIN_TOUCH_SIZE } from '../../ui/theme';
@@ -14,7 +14,8 @@ import { Touchable } from '../../ui/touchable';
 export function FileButton({ file: { id, fileName } }: { file: Upload }): ReactNode {
   const isOnline = useIsOnline();
   const download = useMutation({
-    mutationFn: async () => saveFile(fileName, await fetchApi(uploadsApi.downloadFile, { uploadId: id })),
+    mutationFn: async () =>
+      localFiles.saveDownload(fileName, await fetchApi(uploadsApi.downloadFile, { uploadId: id })),
     onError: showErrorToast,
   });
   return (
