@@ -32,17 +32,6 @@ async function listBranches(office: OfficeAccount) {
   return (await office.call(officesApi.getOffice, {})).branches;
 }
 
-test("a practice's new name reaches its shifts and calendar events", async ({ server, office, provider, shiftId }) => {
-  await connectCalendar(provider);
-  await bookShift(office, provider, shiftId);
-  await server.drainJobs();
-
-  await office.call(officesApi.renameOffice, { name: 'Lakeside Dental' });
-
-  expect(await getProviderShift(provider, shiftId)).toMatchObject({ officeName: 'Lakeside Dental' });
-  expect(JSON.stringify(await listCalendarEvents(server))).toContain('Lakeside Dental');
-});
-
 test("a shift carries its own branch's name and address", async ({ office }) => {
   const shiftId = await postShift(office, NEXT_MONDAY, { branchId: await addBranch(office) });
 

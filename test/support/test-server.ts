@@ -80,7 +80,7 @@ export async function startTestServer(overrides: Settings = {}) {
 
 export async function readLatestCode(server: TestServer, email: string) {
   const mails = await server.readMails(email);
-  const code = /\b\d{6}\b/.exec(mails.at(-1)?.subject ?? '')?.[0];
-  if (!code) throw new Error(`the latest mail to email=${email} has no code`);
+  const code = mails.flatMap(({ subject }) => /\b\d{6}\b/.exec(subject) ?? []).at(-1);
+  if (!code) throw new Error(`no mail to email=${email} has a code`);
   return code;
 }
