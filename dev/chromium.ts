@@ -1,7 +1,7 @@
 import which from 'which';
 
-/** The address bar's popups cost almost a second of CPU per browser context. */
-const UNUSED_FEATURES = ['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup'];
+/** The address bar's popups and a spare renderer process cost about a second of CPU per browser context. */
+const UNUSED_FEATURES = ['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup', 'SpareRendererForSitePerProcess'];
 
 /** The flag replaces Playwright's own list, so these repeat the entries that matter on Linux. */
 const PLAYWRIGHT_DISABLED_FEATURES = [
