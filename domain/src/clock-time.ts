@@ -18,6 +18,11 @@ export function formatTime(clockTime: string): string {
   return `${hour % 12 || 12}:${clockTime.slice(3, 5)} ${hour < 12 ? 'AM' : 'PM'}`;
 }
 
+/** Puts a no-break space between each time in `text` and its AM or PM, so that a narrow card does not wrap there. */
+export function preventTimeWrapping(text: string): string {
+  return text.replace(/(\d) ([AP]M)/g, '$1\u00a0$2');
+}
+
 /** "8:00 AM – 5:00 PM". */
 export function formatHours({ startTime, endTime }: { startTime: string; endTime: string }): string {
   return `${formatTime(startTime)} – ${formatTime(endTime)}`;

@@ -1,3 +1,4 @@
+import { preventTimeWrapping } from '@dental-shifts/domain/clock-time';
 import { formatInstant } from '@dental-shifts/domain/instant';
 import { notificationsApi, type Notification } from '@dental-shifts/domain/notifications/api';
 import type { NotificationType } from '@dental-shifts/domain/notifications/notification-type';
@@ -54,7 +55,7 @@ function NotificationCard({ notification, onPress }: { notification: Notificatio
             <Text isStrong={!isRead}>{title}</Text>
             {!isRead && <Badge tone="accent" label="New" />}
           </Row>
-          <Hint>{body}</Hint>
+          <Hint>{preventTimeWrapping(body)}</Hint>
           <Row isWrapping>
             {branchName ? <Badge icon="building" label={branchName} /> : null}
             <Hint variant="caption">{formatInstant(createdAt)}</Hint>

@@ -1,4 +1,4 @@
-import { formatHours, formatTime } from '@dental-shifts/domain/clock-time';
+import { formatHours, formatTime, preventTimeWrapping } from '@dental-shifts/domain/clock-time';
 import { formatDeviceTime } from '@dental-shifts/domain/instant';
 import { formatDate } from '@dental-shifts/domain/local-date';
 import type { ShiftSummary } from '@dental-shifts/domain/shifts/shift-summary';
@@ -6,8 +6,7 @@ import type { ShiftSummary } from '@dental-shifts/domain/shifts/shift-summary';
 /** The hours in branch time, with the zone named when it is not the viewer's. */
 export function formatShiftHours({ terms, startsAt, timeZoneLabel }: ShiftSummary): string {
   const isViewerZone = formatDeviceTime(startsAt) === formatTime(terms.startTime);
-  // No-break spaces, so that a narrow card does not wrap between a time and its AM or PM.
-  const hours = formatHours(terms).replace(/ (?=[AP]M)/g, '\u00a0');
+  const hours = preventTimeWrapping(formatHours(terms));
   return isViewerZone ? hours : `${hours} ${timeZoneLabel}`;
 }
 
