@@ -25,6 +25,7 @@ CREATE TABLE bookings (
 CREATE UNIQUE INDEX bookings_one_per_shift ON bookings (shift_id) WHERE status <> 'cancelled';
 CREATE INDEX ON bookings (shift_id);
 CREATE INDEX ON bookings (provider_id, ends_at, arrives_at);
+CREATE INDEX ON bookings (provider_id) WHERE status = 'confirmed';
 CREATE INDEX ON bookings (office_id, status, provider_id);
 CREATE INDEX ON bookings (ends_at) WHERE status = 'confirmed';
 CREATE INDEX ON bookings (rating_reminder_at) WHERE rating_reminder_at IS NOT NULL;
