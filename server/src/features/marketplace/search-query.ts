@@ -111,8 +111,10 @@ function selectPageIds(db: Database, bind: Bind<SearchParameters>): Expression<u
     .select('id')
     .where('startsAt', '<=', sql<Date>`coalesce(${lastStartInOriginCell}, ${bind('maxStartsAt')})`);
 
+  // The subquery hides the array's length. A short array makes a custom plan look cheaper than the kept one,
+  // and PostgreSQL would then plan every execution, which takes longer than running it.
   const merged = db
-    .selectFrom(sql`unnest(${bind('cells')}::integer[])`.as<'cells'>(sql`cells (cell)`))
+    .selectFrom(sql`unnest((SELECT ${bind('cells')}::integer[]))`.as<'cells'>(sql`cells (cell)`))
     .crossJoinLateral(paginateQuery(matchesPerCell, LISTING_ORDER).as('matches'))
     .select('matches.id');
   return paginateQuery(merged, LISTING_ORDER);
