@@ -7,8 +7,9 @@ import {
   getWeekday,
   listDates,
 } from '@dental-shifts/domain/local-date';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { IconButton } from './button';
 import { Card, Row } from './layout';
 import { Heading, Text } from './text';
@@ -33,10 +34,20 @@ interface DayProps extends DayAppearance {
   date: string;
   isToday: boolean;
   isDisabled: boolean;
-  onPress: () => void;
+  onPress: (date: string) => void;
 }
 
-function Day({ date, isToday, isDisabled, onPress, fill, hasDot, description, isChecked }: DayProps): ReactNode {
+/** Memoized, because a form renders its calendar again on every keystroke. */
+const Day = memo(function Day({
+  date,
+  isToday,
+  isDisabled,
+  onPress,
+  fill,
+  hasDot,
+  description,
+  isChecked,
+}: DayProps): ReactNode {
   const colors = useColors();
   const color = fill ? FILL_COLORS[fill].text : 'text';
   return (
@@ -45,7 +56,7 @@ function Day({ date, isToday, isDisabled, onPress, fill, hasDot, description, is
       aria-checked={isChecked}
       aria-label={[formatDate(date, 'long'), isToday && 'today', description].filter(Boolean).join(', ')}
       disabled={isDisabled}
-      onPress={onPress}
+      onPress={() => onPress(date)}
       style={styles.day}
     >
       <View
@@ -62,7 +73,7 @@ function Day({ date, isToday, isDisabled, onPress, fill, hasDot, description, is
       </View>
     </Touchable>
   );
-}
+});
 
 /** Weeks of seven cells, with null for the days of other months. */
 function listWeeks(monthStart: string): (string | null)[][] {
@@ -92,6 +103,7 @@ export function MonthCalendar({
   onChangeMonth,
 }: MonthCalendarProps): ReactNode {
   const [monthStart, setMonthStart] = useState(getMonthStart(initialDate));
+  const handleDatePress = useLatestCallback(onPressDate);
 
   function moveMonth(monthCount: number): void {
     setMonthStart(addMonths(monthStart, monthCount));
@@ -128,7 +140,7 @@ export function MonthCalendar({
                 date={date}
                 isToday={date === today}
                 isDisabled={!allowsPast && date < today}
-                onPress={() => onPressDate(date)}
+                onPress={handleDatePress}
                 {...getAppearance(date)}
               />
             ) : (

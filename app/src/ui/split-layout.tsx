@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { Row, Stack } from './layout';
 import { ScrollArea, type FrameProps } from './screen';
 import { Heading, Hint } from './text';
@@ -32,10 +32,12 @@ export function ScrollColumn({ children }: { children: ReactNode }): ReactNode {
 
 /** Side by side when `isSplit`, and otherwise `left` above `right`. */
 export function Columns({ isSplit, left, right }: { isSplit: boolean; left: ReactNode; right: ReactNode }): ReactNode {
+  // On a phone `right` starts below the fold, so the first paint need not wait for it.
+  const showsRight = useDeferredValue(true, isSplit);
   return (
     <Stack gap={isSplit ? 24 : 12} style={isSplit && { flexDirection: 'row' }}>
       <Stack isFlexible={isSplit}>{left}</Stack>
-      <Stack isFlexible={isSplit}>{right}</Stack>
+      <Stack isFlexible={isSplit}>{showsRight && right}</Stack>
     </Stack>
   );
 }
