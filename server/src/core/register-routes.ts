@@ -66,8 +66,13 @@ async function handleRequest(
   const input = parseInput(endpoint, request);
   const now = server.services.clock.now();
   const uploadContent = Buffer.isBuffer(request.body) ? request.body : Buffer.alloc(0);
+  // Not `...server`: in Node 20, adding properties after a spread is many times slower.
+  const { config, services, db, pool } = server;
   const context: RequestContext = {
-    ...server,
+    config,
+    services,
+    db,
+    pool,
     now,
     uploadContent,
     log: request.log,
