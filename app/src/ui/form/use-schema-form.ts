@@ -77,14 +77,20 @@ export function useSchemaForm<Values extends object, Output>({
       await onSubmit(data);
     },
   });
-  const { values, fieldMeta, isSubmitting, isDefaultValue, isSubmitSuccessful, submissionAttempts } = useSelector(
+  // One selector per value, because a submission updates the store many times, and each render is of the whole form.
+  const values = useSelector(api.store, (state) => state.values);
+  const isSubmitting = useSelector(api.store, (state) => state.isSubmitting);
+  const wasSubmitted = useSelector(api.store, (state) => state.submissionAttempts > 0);
+  const isUnsaved = useSelector(api.store, (state) => !state.isDefaultValue && !state.isSubmitSuccessful);
+  const blurredNames = useSelector(
     api.store,
-    (state) => state,
+    ({ fieldMeta }) => Object.keys(fieldMeta).filter((name) => fieldMeta[name]?.isBlurred),
+    { compare: (first, second) => first.join() === second.join() },
   );
   const { error: schemaError } = parseValues(values);
 
   function getError(name: string): string | undefined {
-    const isChecked = submissionAttempts > 0 || fieldMeta[name]?.isBlurred;
+    const isChecked = wasSubmitted || blurredNames.includes(name);
     const ownError = isChecked && schemaError ? findFieldError(collectFieldErrors(schemaError), name) : undefined;
     return ownError ?? (failure?.values === values ? findFieldError(failure.error.fieldErrors, name) : undefined);
   }
@@ -99,7 +105,7 @@ export function useSchemaForm<Values extends object, Output>({
     values: values as Values,
     isPending: isSubmitting,
     error: failure?.values === values && !findInvalidField(failure.error) ? failure.error.message : undefined,
-    hasUnsavedChanges: !isDefaultValue && !isSubmitting && !isSubmitSuccessful,
+    hasUnsavedChanges: isUnsaved && !isSubmitting,
     internals: { api, getError, getMessageId: (name) => `${formId}-${name}`, focusByName },
     reset: () => api.reset(),
     setValues(changes) {
