@@ -49,22 +49,32 @@ export function toGridPosition({ latitude, longitude }: Coordinates): GridPositi
   };
 }
 
-/** The cells of the circle's bounding box. */
+function clampNumber(value: number, min: number, max: number): number {
+  return Math.min(max, Math.max(min, value));
+}
+
+/** How many degrees a circle reaches east and west of its center within one row of the grid. */
+function calculateLongitudeSpan(centerLatitude: number, radiusRadians: number, rowIndex: number): number {
+  const center = toRad(centerLatitude);
+  const rowStart = toRad(rowIndex / CELLS_PER_DEGREE - 90);
+  // On a sphere, a circle spans the most longitude slightly poleward of its center.
+  const widest = Math.asin(clampNumber(Math.sin(center) / Math.cos(radiusRadians), -1, 1));
+  const latitude = clampNumber(widest, rowStart, rowStart + toRad(1 / CELLS_PER_DEGREE));
+  const spanCosine =
+    (Math.cos(radiusRadians) - Math.sin(center) * Math.sin(latitude)) / (Math.cos(center) * Math.cos(latitude));
+  return toDeg(Math.acos(clampNumber(spanCosine, -1, 1)));
+}
+
+/** The cells that the circle touches. */
 export function listCellsWithin({ latitude, longitude }: Coordinates, radiusMiles: number): number[] {
   const radiusRadians = radiusMiles / EARTH_RADIUS_MILES;
   const latitudeSpan = toDeg(radiusRadians);
-  const longitudeSine = Math.sin(radiusRadians) / Math.cos(toRad(latitude));
-  const longitudeSpan = longitudeSine < 1 ? toDeg(Math.asin(longitudeSine)) : 180;
 
   const cells = new Set<number>();
   for (let row = toRowIndex(latitude - latitudeSpan); row <= toRowIndex(latitude + latitudeSpan); row++) {
-    for (
-      let column = toColumnIndex(longitude - longitudeSpan);
-      column <= toColumnIndex(longitude + longitudeSpan);
-      column++
-    ) {
+    const span = calculateLongitudeSpan(latitude, radiusRadians, row);
+    for (let column = toColumnIndex(longitude - span); column <= toColumnIndex(longitude + span); column++)
       cells.add(toCell(row, column));
-    }
   }
   return [...cells];
 }
