@@ -10,6 +10,8 @@ import { uploadSchema } from '../uploads/api';
 import { licenseStatusSchema } from './eligibility';
 
 export const MAX_DOCUMENT_FILES = 5;
+/** How long before a license expires its provider is asked to renew it. */
+export const RENEWAL_NOTICE_DAYS = 30;
 
 const licenseIdInput = z.object({ licenseId: idSchema });
 const licenseRefusalInput = licenseIdInput.extend({ reason: createRequiredTextSchema(500, 'Give a reason.') });

@@ -1,7 +1,7 @@
 import { MAX_RELIABILITY } from '@dental-shifts/domain/bookings/reliability';
 import { formatCount } from '@dental-shifts/domain/plural';
 import type { ProviderSummary } from '@dental-shifts/domain/providers/provider-summary';
-import { formatRating } from '@dental-shifts/domain/ratings/rating-summary';
+import { formatRatingWithCount } from '@dental-shifts/domain/ratings/rating-summary';
 import { ROLE_LABELS } from '@dental-shifts/domain/roles';
 import type { ReactNode } from 'react';
 import { Avatar } from '../../ui/avatar';
@@ -27,7 +27,7 @@ export function ProfileCard({ provider }: { provider: ProviderSummary }): ReactN
       <Divider />
       <FactGrid
         valuesByLabel={{
-          Rating: formatRating(rating) + (rating ? ` from ${formatCount(rating.count, 'rating')}` : ''),
+          Rating: formatRatingWithCount(rating),
           Reliability: `${reliability} of ${MAX_RELIABILITY}`,
           'Completed shifts': String(completedShiftCount),
           Experience: experienceYears === null ? '' : formatCount(experienceYears, 'year'),

@@ -1,4 +1,4 @@
-import { licensesApi, type License } from '@dental-shifts/domain/licenses/api';
+import { RENEWAL_NOTICE_DAYS, licensesApi, type License } from '@dental-shifts/domain/licenses/api';
 import { addDays, formatDate, getDeviceDate } from '@dental-shifts/domain/local-date';
 import { getStateName } from '@dental-shifts/domain/us-states';
 import type { ReactNode } from 'react';
@@ -7,8 +7,6 @@ import { useApiQuery } from '../../core/queries';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
 import { LICENSE_ACTION_LABELS, getCredentialName } from './license-text';
-
-const RENEWAL_NOTICE_DAYS = 30;
 
 /** A verified license that expires within `RENEWAL_NOTICE_DAYS` and has no renewal in review. */
 function findExpiringLicense(licenses: License[]): License | undefined {

@@ -2,7 +2,7 @@ import { formatAddress } from '@dental-shifts/domain/address';
 import { formatMiles } from '@dental-shifts/domain/distance';
 import type { ProviderShiftDetail } from '@dental-shifts/domain/marketplace/api';
 import { formatCount } from '@dental-shifts/domain/plural';
-import { formatRating } from '@dental-shifts/domain/ratings/rating-summary';
+import { formatRatingWithCount } from '@dental-shifts/domain/ratings/rating-summary';
 import { formatWorkplace } from '@dental-shifts/domain/shifts/shift-summary';
 import type { ReactNode } from 'react';
 import { Linking, Platform } from 'react-native';
@@ -27,10 +27,7 @@ export function OfficeCard({ shift }: { shift: ProviderShiftDetail }): ReactNode
         <Avatar name={shift.officeName} />
         <Stack gap={0} isFlexible>
           <Text variant="subheading">{formatWorkplace(shift)}</Text>
-          <IconText icon="star">
-            {formatRating(rating)}
-            {rating && ` from ${formatCount(rating.count, 'rating')}`}
-          </IconText>
+          <IconText icon="star">{formatRatingWithCount(rating)}</IconText>
           <IconText icon="check">
             {completedShiftCount === 0 ? 'New office' : `${formatCount(completedShiftCount, 'shift')} completed`}
           </IconText>

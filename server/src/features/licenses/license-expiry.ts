@@ -1,3 +1,4 @@
+import { RENEWAL_NOTICE_DAYS } from '@dental-shifts/domain/licenses/api';
 import { addDays, formatDate } from '@dental-shifts/domain/local-date';
 import { getStateName } from '@dental-shifts/domain/us-states';
 import { sql, type NotNull, type SelectQueryBuilder } from 'kysely';
@@ -7,7 +8,6 @@ import { defineSweep } from '../../core/jobs';
 import { getDateInZone } from '../../geo/time-zones';
 import { notifyUser } from '../notifications/notify';
 
-const REMINDER_DAYS = 30;
 /** Many licenses share an expiry date. The rest follow on the next runs. */
 const MAX_LICENSES_PER_RUN = 1000;
 
@@ -54,7 +54,7 @@ export const sendExpiryReminders = defineSweep('send-expiry-reminders', ({ trans
       WHERE renewal.provider_id = licenses.provider_id AND renewal.state = licenses.state AND renewal.status = 'pending'
     )`;
     const dueIds = selectVerifiedIds(tx)
-      .where((eb) => eb.between('expiresOn', today, addDays(today, REMINDER_DAYS)))
+      .where((eb) => eb.between('expiresOn', today, addDays(today, RENEWAL_NOTICE_DAYS)))
       .where('expiryRemindedAt', 'is', null)
       .where(hasNoRenewalInReview);
     const expiring = await tx.db
