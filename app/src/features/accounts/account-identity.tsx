@@ -4,13 +4,7 @@ import { Avatar } from '../../ui/avatar';
 import { Row, Stack } from '../../ui/layout';
 import { Hint, Text } from '../../ui/text';
 
-interface AccountIdentityProps {
-  name: string;
-  roleLabel: string;
-  action?: ReactNode;
-}
-
-export function AccountIdentity({ name, roleLabel, action }: AccountIdentityProps): ReactNode {
+export function AccountIdentity({ name, roleLabel }: { name: string; roleLabel: string }): ReactNode {
   return (
     <Row gap={12}>
       <Avatar name={name} />
@@ -20,7 +14,6 @@ export function AccountIdentity({ name, roleLabel, action }: AccountIdentityProp
           {roleLabel} · {useCurrentUser().email}
         </Hint>
       </Stack>
-      {action}
     </Row>
   );
 }

@@ -10,7 +10,7 @@ import { QueryView } from '../../ui/query-view';
 import { Hint, SectionTitle } from '../../ui/text';
 import { AccountIdentity } from '../accounts/account-identity';
 import { AccountTab } from '../accounts/account-tab';
-import { RenameOfficeButton } from './rename-office-button';
+import { RenameOfficeRow } from './rename-office-row';
 
 function BranchList({ branches, isEditable }: { branches: Branch[]; isEditable: boolean }): ReactNode {
   const navigation = useAppNavigation();
@@ -54,11 +54,7 @@ export function SettingsScreen(): ReactNode {
   const query = useApiQuery(officesApi.getOffice, {});
   const summary = query.data && (
     <Card>
-      <AccountIdentity
-        name={query.data.name}
-        roleLabel={isOwner ? 'Owner' : 'Delegate'}
-        action={isOwner && <RenameOfficeButton name={query.data.name} />}
-      />
+      <AccountIdentity name={query.data.name} roleLabel={isOwner ? 'Owner' : 'Delegate'} />
     </Card>
   );
   return (
@@ -67,6 +63,7 @@ export function SettingsScreen(): ReactNode {
       <QueryView query={query} skeletonCount={2}>
         {({ branches }) => <BranchList branches={branches} isEditable={isOwner} />}
       </QueryView>
+      {isOwner && query.data && <RenameOfficeRow name={query.data.name} />}
       {isOwner ? <TeamSection /> : <Hint>Only the owner can change branches and delegates.</Hint>}
     </AccountTab>
   );

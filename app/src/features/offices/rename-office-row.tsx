@@ -1,10 +1,10 @@
 import { officesApi } from '@dental-shifts/domain/offices/api';
 import type { ReactNode } from 'react';
 import { useCommand } from '../../core/use-command';
-import { Button } from '../../ui/button';
 import { FormSheet } from '../../ui/form/form-sheet';
 import { TextField } from '../../ui/form/text-field';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
+import { ListCard, ListRow } from '../../ui/list-row';
 import { useDisclosure } from '../../ui/use-disclosure';
 
 function RenameSheet({ name, onClose }: { name: string; onClose: () => void }): ReactNode {
@@ -27,11 +27,13 @@ function RenameSheet({ name, onClose }: { name: string; onClose: () => void }): 
   );
 }
 
-export function RenameOfficeButton({ name }: { name: string }): ReactNode {
+export function RenameOfficeRow({ name }: { name: string }): ReactNode {
   const sheet = useDisclosure();
   return (
     <>
-      <Button variant="link" isCompact label="Rename" requiresConnection onPress={sheet.open} />
+      <ListCard>
+        <ListRow icon="building" label="Rename your practice" onPress={sheet.open} />
+      </ListCard>
       {sheet.isOpen && <RenameSheet name={name} onClose={sheet.close} />}
     </>
   );
